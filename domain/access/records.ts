@@ -1,0 +1,84 @@
+import {z} from 'zod';
+import {defineCollection} from '../core/collection';
+import {companyRecord, id, instant} from '../core/fields';
+import {LEVELS, RESOURCES, ROLES} from './permissions';
+
+export const MAX_COMPANIES_PER_USER = 20;
+
+const orgSchema = companyRecord.extend({
+  name: z.string(),
+  timezone: z.string(),
+  /** 0 is Sunday. */
+  weekStart: z.number(),
+  standUpLeadMinutes: z.number(),
+  dispatchPhone: z.string().nullable(),
+  station: z.object({lat: z.number(), lng: z.number()}).nullable(),
+});
+export type Org = z.infer<typeof orgSchema>;
+export const orgs = defineCollection({name: 'orgs', schema: orgSchema});
+
+export const memberIdOf = (orgId: string, uid: string): string => `${orgId}_${uid}`;
+
+/** What every colleague may know of a person, and what the rules check on each request. */
+const memberSchema = companyRecord.extend({
+  userId: id,
+  role: z.enum(ROLES),
+  grants: z.string(),
+  factorId: z.string().nullable(),
+  displayName: z.string(),
+  searchName: z.string(),
+  phoneHidden: z.boolean(),
+  active: z.boolean(),
+  deactivatedAt: instant.nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+export const members = defineCollection({name: 'members', schema: memberSchema});
+
+/** What only the person and the office may know. Its id is the member's. */
+const profileSchema = companyRecord.extend({
+  memberId: id,
+  email: z.string(),
+  transporterId: z.string().nullable(),
+  payrollId: z.string().nullable(),
+  qualifications: z.array(z.string()),
+});
+export type Profile = z.infer<typeof profileSchema>;
+export const profiles = defineCollection({name: 'profiles', schema: profileSchema});
+
+/** Apart from the profile so that the rules can hide it. Its id is the member's. */
+const phoneSchema = companyRecord.extend({
+  memberId: id,
+  number: z.string().nullable(),
+  hidden: z.boolean(),
+});
+export type Phone = z.infer<typeof phoneSchema>;
+export const phones = defineCollection({name: 'phones', schema: phoneSchema});
+
+const permissionSchema = companyRecord.extend({
+  role: z.enum(ROLES),
+  levels: z.record(z.enum(RESOURCES), z.enum(LEVELS)),
+});
+export type Permission = z.infer<typeof permissionSchema>;
+export const permissions = defineCollection({name: 'permissions', schema: permissionSchema});
+
+const membershipSchema = memberSchema
+  .pick({orgId: true, role: true, grants: true, displayName: true})
+  .extend({orgName: z.string()});
+export type Membership = z.infer<typeof membershipSchema>;
+
+/** One per user, across companies: where they work and which second factor is pinned. */
+const accountSchema = z.object({
+  id,
+  updatedAt: instant,
+  memberships: z.array(membershipSchema),
+  factorId: z.string().nullable(),
+});
+export type Account = z.infer<typeof accountSchema>;
+export const accounts = defineCollection({name: 'accounts', schema: accountSchema});
+
+/** The claims that Vanward reads from an ID token. */
+export interface Claims {
+  /** Grants by company id. */
+  orgs?: Record<string, string>;
+  firebase?: {second_factor_identifier?: string};
+}

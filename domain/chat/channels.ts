@@ -1,0 +1,1 @@
+export const dispatchChannelIdOf = (orgId: string): string => `${orgId}_dispatch`;

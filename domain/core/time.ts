@@ -1,0 +1,48 @@
+import {TZDate} from '@date-fns/tz';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const wallClock = (at: number, timezone: string): string => new TZDate(at, timezone).toISOString();
+
+export const dayAt = (at: number, timezone: string): string => wallClock(at, timezone).slice(0, 10);
+
+export const clockTimeAt = (at: number, timezone: string): string =>
+  wallClock(at, timezone).slice(11, 16);
+
+export const minutesOf = (time: string): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+
+/** Wraps around midnight in both directions. */
+export const addMinutes = (time: string, minutes: number): string =>
+  new Date((minutesOf(time) + minutes) * MINUTE).toISOString().slice(11, 16);
+
+export function instantOf(day: string, time: string, timezone: string): number {
+  const date = new Date(day);
+  const minutes = minutesOf(time);
+  return new TZDate(
+    date.getUTCFullYear(),
+    date.getUTCMonth(),
+    date.getUTCDate(),
+    Math.floor(minutes / 60),
+    minutes % 60,
+    timezone,
+  ).getTime();
+}
+
+// Days are counted in UTC, where each has 24 hours whatever zone this code runs in.
+export const addDays = (day: string, days: number): string =>
+  new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
+
+export const daysBetween = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY;
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: string): number => new Date(day).getUTCDay();
+
+export const weekStartOf = (day: string, firstWeekday: number): string =>
+  addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+
+export const daysFrom = (first: string, count: number): string[] =>
+  Array.from({length: count}, (_, offset) => addDays(first, offset));

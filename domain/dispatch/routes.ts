@@ -1,0 +1,48 @@
+import {z} from 'zod';
+import {defineCollection} from '../core/collection';
+import {clockTime, companyRecord, day, id} from '../core/fields';
+
+/** Who last set a field. An import never overrules a source later in this list than its own. */
+export const ROUTE_SOURCES = ['routesExport', 'waveSheet', 'hand'] as const;
+export type RouteSource = (typeof ROUTE_SOURCES)[number];
+
+const routeSchema = companyRecord.extend({
+  date: day,
+  code: z.string(),
+  stagingLocation: z.string().nullable(),
+  packageCount: z.number().nullable(),
+  departureTime: clockTime.nullable(),
+  standUpTime: clockTime.nullable(),
+  serviceType: z.string().nullable(),
+  isExtra: z.boolean(),
+  memberId: id.nullable(),
+  helperIds: z.array(id),
+  vehicleId: id.nullable(),
+  /** The driver who last saw it on Today. It counts as seen while that is still its driver. */
+  seenById: id.nullable(),
+  /** By field name. */
+  sources: z.record(z.string(), z.enum(ROUTE_SOURCES)),
+});
+export type Route = z.infer<typeof routeSchema>;
+export const routes = defineCollection({name: 'routes', schema: routeSchema, tombstones: true});
+
+export const routeIdOf = (orgId: string, date: string, code: string): string =>
+  `${orgId}_${date}_${encodeURIComponent(code.toUpperCase())}`;
+
+export const newRoute = (
+  route: Pick<Route, 'orgId' | 'date' | 'code'> & Partial<Route>,
+): Omit<Route, 'updatedAt'> => ({
+  id: routeIdOf(route.orgId, route.date, route.code),
+  stagingLocation: null,
+  packageCount: null,
+  departureTime: null,
+  standUpTime: null,
+  serviceType: null,
+  isExtra: false,
+  memberId: null,
+  helperIds: [],
+  vehicleId: null,
+  seenById: null,
+  sources: {},
+  ...route,
+});

@@ -1,0 +1,3 @@
+export interface FileKind {
+  kind: string;
+}

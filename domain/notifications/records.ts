@@ -1,0 +1,39 @@
+import {z} from 'zod';
+import type {WordingKey} from '../../src/i18n/resources';
+import {defineCollection} from '../core/collection';
+import {companyRecord, id} from '../core/fields';
+import type {WordingParams} from '../core/refusal';
+
+/** What a member can switch pushes off for. */
+export const TOPICS = [
+  'schedule',
+  'dispatch',
+  'chat',
+  'announcements',
+  'documents',
+  'incidents',
+  'scores',
+  'timeclock',
+  'fleet',
+  'weather',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+const contentSchema = z.object({
+  topic: z.enum(TOPICS),
+  /** Its wording has a `title` and a `body`. */
+  kind: z.custom<WordingKey<'notices'>>(),
+  params: z.custom<WordingParams>(),
+  target: z.object({screen: z.string(), params: z.record(z.string(), z.string()).optional()}),
+});
+
+export interface Notice extends z.infer<typeof contentSchema> {
+  /** Member ids. */
+  to: readonly string[];
+  /** For what has an unread count of its own, as chat does. */
+  pushOnly?: boolean;
+}
+
+const notificationSchema = companyRecord.extend({...contentSchema.shape, memberId: id});
+export type Notification = z.infer<typeof notificationSchema>;
+export const notifications = defineCollection({name: 'notifications', schema: notificationSchema});

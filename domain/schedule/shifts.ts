@@ -1,0 +1,69 @@
+import {z} from 'zod';
+import {defineCollection} from '../core/collection';
+import {clockTime, companyRecord, day, id, instant} from '../core/fields';
+import {addDays, addMinutes, instantOf} from '../core/time';
+
+export const SHIFT_KINDS = ['route', 'standby', 'training'] as const;
+export const SHIFT_STATUSES = [
+  'scheduled',
+  'called_out',
+  'replaced',
+  'completed',
+  'unassigned',
+] as const;
+export const USUAL_SHIFT_MINUTES = 10 * 60;
+
+/**
+ * A published shift. A person has at most one a day, and its member and date never change: an
+ * `unassigned` shift is an open slot that remembers whose it was.
+ */
+const shiftSchema = companyRecord.extend({
+  memberId: id,
+  date: day,
+  start: clockTime,
+  end: clockTime,
+  kind: z.enum(SHIFT_KINDS),
+  status: z.enum(SHIFT_STATUSES),
+  replacedById: id.nullable(),
+  clockedInAt: instant.nullable(),
+});
+export type Shift = z.infer<typeof shiftSchema>;
+export const shifts = defineCollection({name: 'shifts', schema: shiftSchema, tombstones: true});
+
+export const shiftIdOf = (memberId: string, date: string): string => `${memberId}_${date}`;
+
+export const newShift = (
+  shift: Pick<Shift, 'memberId' | 'date' | 'start'> & Partial<Shift>,
+): Omit<Shift, 'orgId' | 'updatedAt'> => ({
+  id: shiftIdOf(shift.memberId, shift.date),
+  end: addMinutes(shift.start, USUAL_SHIFT_MINUTES),
+  kind: 'route',
+  status: 'scheduled',
+  replacedById: null,
+  clockedInAt: null,
+  ...shift,
+});
+
+export const isWorking = ({status}: Pick<Shift, 'status'>): boolean =>
+  status === 'scheduled' || status === 'completed';
+
+/** A shift past midnight belongs to its start date and ends on the next. */
+export const shiftSpan = (
+  {date, start, end}: Pick<Shift, 'date' | 'start' | 'end'>,
+  timezone: string,
+): {from: number; to: number} => ({
+  from: instantOf(date, start, timezone),
+  to: instantOf(end > start ? date : addDays(date, 1), end, timezone),
+});
+
+/** The date whose work a person is on: yesterday's while that shift runs past midnight. */
+export const workDayOf = (
+  own: readonly Shift[],
+  today: string,
+  now: number,
+  timezone: string,
+): string =>
+  own.find(
+    shift =>
+      shift.date < today && shift.status === 'scheduled' && now < shiftSpan(shift, timezone).to,
+  )?.date ?? today;

@@ -1,0 +1,3 @@
+import type {ServerArea} from '../core/area';
+
+export const chatArea: ServerArea = {};

@@ -1,0 +1,3 @@
+import type {ServerArea} from '../core/area';
+
+export const notificationsArea: ServerArea = {};

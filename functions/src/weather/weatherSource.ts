@@ -1,0 +1,4 @@
+export interface WeatherSource {
+  /** Shown to drivers beside the alert. */
+  name: string;
+}

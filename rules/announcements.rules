@@ -1,0 +1,1 @@
+function mayAcknowledgeAnnouncement(receipt) { return false; }

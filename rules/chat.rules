@@ -1,0 +1,1 @@
+function readsChannelFile(file) { return false; }

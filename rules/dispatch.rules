@@ -1,0 +1,3 @@
+match /routes/{id} {
+  allow read: if readsRecord(resource.data, DISPATCH());
+}

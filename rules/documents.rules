@@ -1,0 +1,1 @@
+function mayAcknowledgeDocument(receipt) { return false; }

@@ -1,0 +1,2 @@
+function readsIncident(incident) { return false; }
+function mayAcknowledgeIncident(receipt) { return false; }

@@ -1,0 +1,1 @@
+function mayAcknowledgeCoaching(receipt) { return false; }
