@@ -1,0 +1,87 @@
+import type {ReactNode} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import type {ColorRole} from '../constant/colors';
+import {CONTROL_HEIGHT, radius} from '../constant/measures';
+import {useColors} from '../hooks/useColors';
+import Icon, {type IconName} from './Icon';
+import Text from './Text';
+import Touch, {type TouchProps} from './Touch';
+
+const LOOKS = {
+  primary: {fill: 'brand', text: 'onFill'},
+  accent: {fill: 'accentFill', text: 'onFill'},
+  danger: {fill: 'dangerFill', text: 'onFill'},
+  tinted: {fill: 'accentTint', text: 'accent'},
+  dangerTinted: {fill: 'dangerTint', text: 'danger'},
+  quiet: {fill: 'neutralTint', text: 'text'},
+  outline: {border: 'outline', text: 'brandText'},
+  link: {text: 'accent'},
+} as const;
+
+interface Props extends TouchProps {
+  label: string;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  busy?: boolean;
+  compact?: boolean;
+  /** Its share of a row's width. */
+  grow?: number;
+}
+
+const Button = ({
+  label,
+  look = 'primary',
+  icon,
+  busy,
+  compact,
+  grow,
+  onPress,
+  style,
+  ...rest
+}: Props): ReactNode => {
+  const colors = useColors();
+  const {fill, border, text}: {fill?: ColorRole; border?: ColorRole; text: ColorRole} = LOOKS[look];
+  const small = compact || look === 'link';
+  return (
+    <Touch
+      aria-label={label}
+      aria-busy={busy}
+      haptic={look === 'primary' ? 'submit' : 'tap'}
+      {...rest}
+      onPress={() => busy || onPress()}
+      style={[
+        styles.button,
+        !small && styles.tall,
+        look === 'link' && styles.bare,
+        {flex: grow, backgroundColor: fill && colors[fill]},
+        border && {borderWidth: 1, borderColor: colors[border]},
+        style,
+      ]}>
+      {busy ? (
+        <ActivityIndicator color={colors[text]} aria-hidden />
+      ) : (
+        <>
+          {icon && <Icon name={icon} size={18} color={text} />}
+          <Text variant={small ? 'label' : 'section'} color={text} center>
+            {label}
+          </Text>
+        </>
+      )}
+    </Touch>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+  },
+  tall: {minHeight: CONTROL_HEIGHT},
+  bare: {paddingHorizontal: 4},
+});
+
+export default Button;

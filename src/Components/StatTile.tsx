@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Tone} from '../constant/colors';
+import Card from './Card';
+import Text from './Text';
+
+interface Props {
+  label: string;
+  value: string | number;
+  tone?: Tone;
+  onPress?(): void;
+}
+
+/** One figure in a row of them. */
+const StatTile = ({label, value, tone, onPress}: Props): ReactNode => (
+  <Card label={`${label}: ${value}`} tint={tone} onPress={onPress} style={styles.tile}>
+    <Text variant="section" color={tone} center>
+      {value}
+    </Text>
+    <Text variant="caption" color={tone} center>
+      {label}
+    </Text>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  tile: {flex: 1, gap: 2, justifyContent: 'flex-start', paddingHorizontal: 4, paddingVertical: 10},
+});
+
+export default StatTile;

@@ -1,0 +1,75 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {use, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GUTTER} from '../../constant/measures';
+import {useColors} from '../../hooks/useColors';
+import Header from './Header';
+
+interface Props {
+  children: ReactNode;
+  title?: string;
+  actions?: ReactNode;
+  /** In place of the title. */
+  heading?: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a `List` or fills the screen itself. */
+  scroll?: boolean;
+  muted?: boolean;
+}
+
+const Screen = ({
+  children,
+  title,
+  actions,
+  heading,
+  footer,
+  scroll = true,
+  muted,
+}: Props): ReactNode => {
+  const colors = useColors();
+  const {bottom} = useSafeAreaInsets();
+  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: muted ? colors.pageMuted : colors.page,
+          paddingBottom: inTabs ? 0 : bottom,
+        },
+      ]}>
+      {(title !== undefined || heading !== undefined) && (
+        <Header title={title} actions={actions}>
+          {heading}
+        </Header>
+      )}
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          style={[styles.footer, inTabs && styles.clearOfDisc, {borderTopColor: colors.divider}]}>
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 36},
+  footer: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1},
+  clearOfDisc: {paddingBottom: 28},
+});
+
+export default Screen;

@@ -1,0 +1,7 @@
+import type {Area} from '../../Navigations/area';
+
+export interface AnnouncementsRoutes {
+  Announcements: undefined;
+}
+
+export const announcementsArea: Area = {};

@@ -1,0 +1,7 @@
+import type {Area} from '../../Navigations/area';
+
+export interface FuelRoutes {
+  FuelStations: undefined;
+}
+
+export const fuelArea: Area = {};

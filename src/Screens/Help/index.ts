@@ -1,0 +1,7 @@
+import type {Area} from '../../Navigations/area';
+
+export interface HelpRoutes {
+  Help: undefined;
+}
+
+export const helpArea: Area = {};

@@ -1,0 +1,7 @@
+import type {Area} from '../../Navigations/area';
+
+export interface InspectionRoutes {
+  Inspection: {phase: 'pre' | 'post'};
+}
+
+export const inspectionArea: Area = {};

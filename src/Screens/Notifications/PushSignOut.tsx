@@ -1,0 +1,3 @@
+const PushSignOut = (): null => null;
+
+export default PushSignOut;

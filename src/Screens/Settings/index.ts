@@ -1,0 +1,7 @@
+import type {Area} from '../../Navigations/area';
+
+export interface SettingsRoutes {
+  Settings: undefined;
+}
+
+export const settingsArea: Area = {};

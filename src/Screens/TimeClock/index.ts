@@ -1,0 +1,8 @@
+import type {Area} from '../../Navigations/area';
+
+export interface TimeClockRoutes {
+  TimeClock: undefined;
+  MyHours: undefined;
+}
+
+export const timeClockArea: Area = {};

@@ -1,0 +1,7 @@
+import type {Area} from '../../Navigations/area';
+
+export interface WeatherRoutes {
+  SafetyAlert: undefined;
+}
+
+export const weatherArea: Area = {};

@@ -1,0 +1,35 @@
+import type {ComponentType} from 'react';
+import type {Platform} from '../../services/createServices';
+import type {Biometrics} from './biometrics';
+import type {Camera} from './camera';
+import type {FileStore} from './fileStore';
+import type {SecretStore} from './keyValueStore';
+import type {Links} from './links';
+import type {Locator, MapProps} from './location';
+import type {Permissions} from './permissions';
+import type {PushGateway} from './pushGateway';
+import type {DatePickerProps, PdfProps} from './views';
+
+export type Haptic = 'tap' | 'choice' | 'submit' | 'success' | 'warning' | 'error';
+
+/** Everything the app needs of the phone. Each entry point hands in its own. */
+export interface Device extends Platform {
+  os: 'ios' | 'android';
+  /** The phone's own language tags, most preferred first. */
+  languages: readonly string[];
+  /** The keychain, which `backend.persistence` keeps the session in. */
+  secrets: SecretStore;
+  biometrics: Biometrics;
+  files: FileStore;
+  camera: Camera;
+  permissions: Permissions;
+  locator: Locator;
+  links: Links;
+  push?: PushGateway;
+  vibrate(haptic: Haptic): void;
+  copyText(text: string): void;
+  /** The map and the PDF fill their parent. */
+  MapView: ComponentType<MapProps>;
+  PdfView: ComponentType<PdfProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,97 @@
+import type {CrashReporter} from '../device/ports/crashReporter';
+import type {KeyValueStore} from '../device/ports/keyValueStore';
+import type {CreateMediaStore, MediaStore} from '../device/ports/mediaStore';
+import type {Network} from '../device/ports/network';
+import {liveUid, Session} from './account/session';
+import {createFirestoreSource} from './data/firestoreSource';
+import {LiveData} from './data/liveData';
+import {SavedCache} from './data/savedCache';
+import {createCall, type Call} from './firebase/calls';
+import {FirebaseClient, type Backend} from './firebase/client';
+import {answers, Connection} from './firebase/connection';
+
+/** Housekeeping waits until the first screens have had the disk. */
+const TIDY_AFTER = 20_000;
+
+/** What both the phone and the panel's browser provide. */
+export interface Platform {
+  backend: Backend;
+  storage: KeyValueStore;
+  network: Network;
+  crashes: CrashReporter;
+  createMediaStore?: CreateMediaStore;
+}
+
+export interface Services {
+  backend: Backend;
+  firebase: FirebaseClient;
+  session: Session;
+  connection: Connection;
+  data: LiveData;
+  call: Call;
+  media: MediaStore | undefined;
+  report(error: unknown): void;
+  /** Returns a function that stops everything again. */
+  start(): () => void;
+}
+
+export function createServices({
+  backend,
+  storage,
+  network,
+  crashes,
+  createMediaStore,
+}: Platform): Services {
+  const report = (error: unknown): void => crashes.report(error);
+  const firebase = new FirebaseClient(backend);
+  const session = new Session(firebase.auth, storage, report);
+  const connection = new Connection(() => answers(firebase.origin));
+  const saved = new SavedCache(storage, report);
+  const data = new LiveData(createFirestoreSource(firebase, report), saved, report);
+
+  let cachedFor: string | null | undefined;
+  function followSession(): void {
+    const state = session.state.get();
+    const uid = state.phase === 'signedIn' ? state.uid : null;
+    if (uid !== cachedFor) {
+      void data.forget(key => !key.startsWith(`${uid}/`));
+      if (cachedFor) firebase.forgetListened().catch(report);
+      cachedFor = uid;
+    }
+    data.listenAs(liveUid(state));
+  }
+
+  function followConnection(online: boolean): void {
+    if (!online) return;
+    firebase.restartStreams().catch(report);
+    data.retryFailed();
+  }
+
+  return {
+    backend,
+    firebase,
+    session,
+    connection,
+    data,
+    report,
+    call: createCall(firebase, connection),
+    media: createMediaStore?.({idToken: () => session.user.getIdToken()}),
+    start() {
+      const tidy = setTimeout(
+        () => connection.online.get() && void saved.removeStale(),
+        TIDY_AFTER,
+      );
+      const stops = [
+        session.state.subscribe(followSession),
+        connection.online.subscribe(followConnection),
+        session.start(),
+        connection.start(network),
+      ];
+      return () => {
+        clearTimeout(tidy);
+        for (const stop of stops) stop();
+        data.release(() => true);
+      };
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type {StoredRecord} from './liveQuery';
+
+/** A write is stamped a moment before it commits, so a slightly older stamp may still appear. */
+const COMMIT_LAG = 5000;
+
+/** How far a `byChange` query has read. */
+export interface Mark {
+  query: string;
+  /** Everything stamped up to here is held. */
+  settled: number;
+  newest: number;
+}
+
+export interface Result {
+  records: StoredRecord[];
+  mark?: Mark;
+}
+
+export interface Snapshot {
+  records: StoredRecord[];
+  /** Every document in the answer, tombstones included. */
+  stamps: StoredRecord[];
+}
+
+/** Lays what changed since `base.mark` over `base`. */
+export function applyChanges(base: Result, query: string, {records, stamps}: Snapshot): Result {
+  const changed = new Set(stamps.map(stamp => stamp.id));
+  const newestBefore = base.mark?.newest ?? 0;
+  const newest = stamps.reduce((latest, {updatedAt}) => Math.max(latest, updatedAt), newestBefore);
+  return {
+    records: [...base.records.filter(record => !changed.has(record.id)), ...records],
+    // This listen has looked again behind the last one's newest stamp, which settles it.
+    mark: {query, newest, settled: Math.max(newestBefore, newest - COMMIT_LAG)},
+  };
+}

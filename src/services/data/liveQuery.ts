@@ -1,0 +1,37 @@
+import type {Query} from '../../../domain/core/collection';
+
+export interface StoredRecord {
+  id: string;
+  updatedAt: number;
+}
+
+/** Whose data, in which company. Nothing is cached outside a scope. */
+export interface Scope {
+  uid: string;
+  orgId: string;
+}
+
+/** Stands for the company in the scope of what belongs to the account itself. */
+export const NO_COMPANY = '-';
+
+export interface LiveQuery<T, Field = keyof T & string> extends Query<T, Field> {
+  /** Follow this one document. The rules deny a missing one, so list those that may not exist. */
+  id?: string;
+  /** A lasting name for a query whose bounds roll, so that yesterday's result opens offline today. */
+  savedAs?: string;
+  /**
+   * Read only what changed since the saved result. It needs filters on fields that never change, a
+   * collection that removes nothing or leaves tombstones, and no order or limit.
+   */
+  byChange?: boolean;
+}
+
+export type AnyQuery = LiveQuery<StoredRecord, string>;
+
+export const describeQuery = ({collection, ...bounds}: AnyQuery): string =>
+  `${collection.name}${JSON.stringify(bounds)}`;
+
+export const scopePrefix = ({uid, orgId}: Scope): string => `${uid}/${orgId}/`;
+
+export const cacheKeyOf = (scope: Scope, query: AnyQuery): string =>
+  scopePrefix(scope) + (query.savedAs ?? describeQuery(query));

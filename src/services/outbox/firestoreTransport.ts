@@ -1,0 +1,56 @@
+import {doc, serverTimestamp, updateDoc, writeBatch, type Firestore} from 'firebase/firestore/lite';
+import {files} from '../../../domain/files/records';
+import {withDeadline} from '../../lib/deadline';
+import {codeOf, isDenial} from '../firebase/errors';
+import type {Item} from './item';
+
+const DEADLINE = 20_000;
+
+export interface Transport {
+  /** Stores the records, and their files' records, all or none. */
+  commit(items: readonly Item[]): Promise<void>;
+  hasLanded(item: Item): Promise<boolean>;
+  confirmFile(fileId: string, remotePath: string): Promise<void>;
+}
+
+export const createFirestoreTransport = (db: Firestore): Transport => ({
+  async commit(items) {
+    const batch = writeBatch(db);
+    for (const item of items) {
+      const stamps = Object.fromEntries(item.serverTimes.map(field => [field, serverTimestamp()]));
+      batch.set(doc(db, item.path), {...item.fields, ...stamps});
+      const {orgId, ownerUid, memberId} = item.fields;
+      const [parentType, parentId] = item.path.split('/');
+      for (const {id, type} of item.files) {
+        batch.set(doc(db, files.name, id), {
+          orgId,
+          ownerUid,
+          memberId,
+          type,
+          parentType,
+          parentId,
+          remotePath: null,
+          updatedAt: serverTimestamp(),
+        });
+      }
+    }
+    await withDeadline(batch.commit(), DEADLINE);
+  },
+
+  // A write that changes nothing, because someone just deactivated may write but not read.
+  async hasLanded({path, uid}) {
+    try {
+      await withDeadline(updateDoc(doc(db, path), {ownerUid: uid}), DEADLINE);
+      return true;
+    } catch (error) {
+      if (isDenial(error) || codeOf(error) === 'not-found') return false;
+      throw error;
+    }
+  },
+
+  confirmFile: (fileId, remotePath) =>
+    withDeadline(
+      updateDoc(doc(db, files.name, fileId), {remotePath, updatedAt: serverTimestamp()}),
+      DEADLINE,
+    ),
+});
