@@ -1,0 +1,35 @@
+import {Center, Image, Skeleton, Text} from '@mantine/core';
+import type {ReactNode} from 'react';
+import {useCompany} from '../../src/context/CompanyContext';
+import {useServices} from '../../src/context/ServicesContext';
+import {useFetched} from '../../src/hooks/data/useFetched';
+import {useErrorText} from '../../src/hooks/useWording';
+import {downloadFile} from '../../src/services/files/openFile';
+
+/** A photo or a signature from the media store. */
+const StoredImage = ({
+  id,
+  label,
+  height,
+}: {
+  id: string;
+  label: string;
+  height: number;
+}): ReactNode => {
+  const services = useServices();
+  const {org} = useCompany();
+  const errorText = useErrorText();
+  const {data: uri, error} = useFetched(`file/${id}`, () => downloadFile(services, org.id, id));
+  if (uri)
+    return <Image src={uri} alt={label} h={height} fit="contain" radius="md" bg="var(--paper)" />;
+  if (!error) return <Skeleton height={height} />;
+  return (
+    <Center h={height} bg="var(--inset)" bdrs="md" p="sm">
+      <Text size="sm" c="dimmed" ta="center">
+        {errorText(error)}
+      </Text>
+    </Center>
+  );
+};
+
+export default StoredImage;

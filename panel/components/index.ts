@@ -1,0 +1,11 @@
+export {default as FormValue} from '../../src/Components/forms/FormValue';
+export {default as Card} from './Card';
+export {default as DataTable, type Column} from './DataTable';
+export {default as Empty} from './Empty';
+export {default as Form} from './Form';
+export {default as FormText} from './FormText';
+export {default as Loaded} from './Loaded';
+export {default as Page} from './Page';
+export {default as Status} from './Status';
+export {default as StoredImage} from './StoredImage';
+export {default as WeekPicker} from './WeekPicker';

@@ -1,0 +1,3 @@
+import type {PanelPage} from '../../shell/panelPage';
+
+export const importsPages: PanelPage[] = [];

@@ -1,0 +1,52 @@
+@font-face {
+  font-family: 'Plus Jakarta Sans';
+  font-weight: 400;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+@font-face {
+  font-family: 'Plus Jakarta Sans';
+  font-weight: 500 600;
+  src: url('../../src/assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Plus Jakarta Sans';
+  font-weight: 700;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+@font-face {
+  font-family: 'Plus Jakarta Sans';
+  font-weight: 800;
+  src: url('../../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
+}
+
+body {
+  background: var(--pageMuted);
+}
+
+.skip-link {
+  position: fixed;
+  top: 8px;
+  left: 8px;
+  z-index: 1000;
+}
+.skip-link:not(:focus) {
+  transform: translateY(-200%);
+}
+
+@media print {
+  /* Paper is light whatever the screen's theme. */
+  body {
+    --mantine-color-body: var(--paper);
+    --mantine-color-text: var(--ink);
+    --mantine-color-dimmed: var(--ink);
+    background: none;
+    color: var(--ink);
+  }
+  .no-print,
+  .mantine-Notifications-root {
+    display: none !important;
+  }
+  main {
+    padding: 0 !important;
+  }
+}
