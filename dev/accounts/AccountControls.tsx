@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+const AccountControls = (): ReactNode => null;
+
+export default AccountControls;

@@ -1,0 +1,3 @@
+import type {Sample} from '../sample';
+
+export const seedAnnouncements: (sample: Sample) => Promise<void> = async () => undefined;

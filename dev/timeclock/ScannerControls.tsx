@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+const ScannerControls = (): ReactNode => null;
+
+export default ScannerControls;

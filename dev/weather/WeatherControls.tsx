@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+const WeatherControls = (): ReactNode => null;
+
+export default WeatherControls;

@@ -1,0 +1,3 @@
+import type {AccessRows} from '../table';
+
+export const announcementsRows: AccessRows = {};
