@@ -64,7 +64,7 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  boundary(['index.js', 'functions/src/**', 'src/device/**']),
+  boundary(['index.js', 'deployment/**', 'functions/src/**', 'src/device/**']),
   {...boundary(['App.tsx', 'src/**'], firebase, adapters), ignores: ['src/device/**']},
   boundary(['domain/**'], react, firebase, programs),
   boundary(['src/services/**'], react, adapters),

@@ -1,0 +1,23 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type {SecretStore} from '../ports/keyValueStore';
+
+export const keychain: SecretStore = {
+  async getItem(service) {
+    const found = await getGenericPassword({service});
+    return found ? found.password : null;
+  },
+  async setItem(service, value) {
+    await setGenericPassword('vanward', value, {
+      service,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  },
+  removeItem: async service => void (await resetGenericPassword({service})),
+};
