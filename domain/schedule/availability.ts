@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineCollection} from '../core/collection';
 import {ownedRecord} from '../core/fields';
-import {weekdayOf} from '../core/time';
+import {addDays, daysFrom, weekdayOf} from '../core/time';
 
 export const AVAILABILITY_STATES = ['available', 'preferred', 'unavailable'] as const;
 export type AvailabilityState = (typeof AVAILABILITY_STATES)[number];
@@ -22,7 +22,37 @@ export const availability = defineCollection({
   replaceable: true,
 });
 
+export type Stated = Pick<Availability, 'weekly' | 'dates'>;
+
+export const NOTHING_STATED: Stated = {weekly: {}, dates: {}};
+
+/** Keeps `dates` under the 400 entries that the rules take. */
+export const MAX_WEEKS_AHEAD = 52;
+
 export const availabilityOn = (
-  stated: Pick<Availability, 'weekly' | 'dates'> | null | undefined,
+  stated: Stated | null | undefined,
   date: string,
 ): AvailabilityState => stated?.dates[date] ?? stated?.weekly[weekdayOf(date)] ?? 'available';
+
+/** Sets one date. Dates over a week old, and those that match the weekly pattern, are dropped. */
+export function stateDate(
+  {weekly, dates}: Stated,
+  date: string,
+  state: AvailabilityState,
+  today: string,
+): Stated {
+  const oldest = addDays(today, -7);
+  const exceptions = Object.entries({...dates, [date]: state}).filter(
+    ([day, stated]) => day >= oldest && stated !== availabilityOn({weekly, dates: {}}, day),
+  );
+  return {weekly, dates: Object.fromEntries(exceptions)};
+}
+
+/** Makes one week the pattern for all. Dates set in other weeks still overrule it. */
+export function repeatWeekly(stated: Stated, weekStart: string): Stated {
+  const days = daysFrom(weekStart, 7);
+  return {
+    weekly: Object.fromEntries(days.map(day => [weekdayOf(day), availabilityOn(stated, day)])),
+    dates: Object.fromEntries(Object.entries(stated.dates).filter(([day]) => !days.includes(day))),
+  };
+}

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineCollection} from '../core/collection';
 import {clockTime, companyRecord, day, id, instant} from '../core/fields';
-import {addDays, addMinutes, instantOf} from '../core/time';
+import {addDays, addMinutes, instantOf, MINUTE} from '../core/time';
 
 export const SHIFT_KINDS = ['route', 'standby', 'training'] as const;
 export const SHIFT_STATUSES = [
@@ -55,6 +55,15 @@ export const shiftSpan = (
   from: instantOf(date, start, timezone),
   to: instantOf(end > start ? date : addDays(date, 1), end, timezone),
 });
+
+/** Time that really passes, so a night on which the clocks change is an hour longer or shorter. */
+export function shiftMinutes(
+  shift: Pick<Shift, 'date' | 'start' | 'end'>,
+  timezone: string,
+): number {
+  const {from, to} = shiftSpan(shift, timezone);
+  return (to - from) / MINUTE;
+}
 
 /** The date whose work a person is on: yesterday's while that shift runs past midnight. */
 export const workDayOf = (

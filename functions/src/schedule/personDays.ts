@@ -1,0 +1,51 @@
+import {members} from '../../../domain/access/records';
+import {chunksOf, groupBy} from '../../../domain/core/lists';
+import {
+  datedWithin,
+  indexDays,
+  shiftDrafts,
+  type DayFinder,
+  type PersonDay,
+} from '../../../domain/schedule/drafts';
+import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
+import {timeOffRequests} from '../../../domain/schedule/timeOff';
+import type {Reader} from '../core/reader';
+
+type Dated = Pick<PersonDay, 'memberId' | 'date'>;
+
+/** As many ids as one `in` filter takes. */
+const PEOPLE_PER_STEP = 30;
+
+/** Splits work into transactions, keeping each person's days together. */
+export const stepsByPerson = <T extends Dated>(days: readonly T[]): T[][] =>
+  chunksOf([...groupBy(days, day => day.memberId).values()], PEOPLE_PER_STEP).map(people =>
+    people.flat(),
+  );
+
+export async function readDays(read: Reader, wanted: readonly Dated[]): Promise<DayFinder> {
+  const ids = wanted.map(({memberId, date}) => shiftIdOf(memberId, date));
+  const memberIds = [...new Set(wanted.map(day => day.memberId))];
+  const dates = wanted.map(day => day.date).sort();
+  const span = {start: dates[0] ?? '', end: dates.at(-1) ?? ''};
+  const forEveryone = async <T>(list: (people: string[]) => Promise<T[]>): Promise<T[]> =>
+    (await Promise.all(chunksOf(memberIds, PEOPLE_PER_STEP).map(list))).flat();
+
+  const [people, own, drafts, covered, timeOff] = await Promise.all([
+    read.getAll(members, memberIds),
+    read.getAll(shifts, ids),
+    read.getAll(shiftDrafts, ids),
+    forEveryone(some =>
+      read.list({collection: shifts, where: [['replacedById', 'in', some], ...datedWithin(span)]}),
+    ),
+    forEveryone(some =>
+      read.list({
+        collection: timeOffRequests,
+        where: [
+          ['memberId', 'in', some],
+          ['end', '>=', span.start],
+        ],
+      }),
+    ),
+  ]);
+  return indexDays({members: people, shifts: [...own, ...covered], drafts, timeOff});
+}

@@ -1,0 +1,81 @@
+import {groupBy} from '../../../domain/core/lists';
+import {routes} from '../../../domain/dispatch/routes';
+import {publishWeek, type Publication} from '../../../domain/schedule/callables';
+import {
+  datedWithin,
+  obstacleToPublishing,
+  shiftDrafts,
+  takesOffRoute,
+  weekFrom,
+  type ShiftDraft,
+  type SkippedDay,
+} from '../../../domain/schedule/drafts';
+import {newShift, shiftIdOf, shifts} from '../../../domain/schedule/shifts';
+import type {Change} from '../core/change';
+import {handleInSteps} from '../core/handlers';
+import {transact, transactOnce} from '../core/transact';
+import {readDays, stepsByPerson} from './personDays';
+
+/** Each draft is read again and used up here, so a retry or a second publisher repeats nothing. */
+async function publishStep(
+  change: Change,
+  listed: readonly ShiftDraft[],
+  weekStart: string,
+): Promise<Publication> {
+  const people = [...new Set(listed.map(draft => draft.memberId))];
+  const [dayOf, theirRoutes] = await Promise.all([
+    readDays(change, listed),
+    change.list({
+      collection: routes,
+      where: [['memberId', 'in', people], ...datedWithin(weekFrom(weekStart))],
+    }),
+  ]);
+  const routesByShift = groupBy(theirRoutes, route => shiftIdOf(route.memberId ?? '', route.date));
+  const affected: string[] = [];
+  const skipped: SkippedDay[] = [];
+
+  for (const {id, memberId, date} of listed) {
+    const day = dayOf(memberId, date);
+    const {draft} = day;
+    if (!draft) continue;
+    change.remove(shiftDrafts, id);
+    const freed = takesOffRoute(day, draft) ? (routesByShift.get(id) ?? []) : [];
+    const obstacle = obstacleToPublishing(day, draft, freed);
+    if (obstacle) {
+      skipped.push({memberId, date, obstacle});
+      continue;
+    }
+    if (draft.plan) change.set(shifts, newShift({memberId, date, ...draft.plan}));
+    else if (day.shift) change.remove(shifts, id);
+    for (const route of freed) change.update(routes, route.id, {memberId: null});
+    affected.push(memberId);
+  }
+
+  change.notify({
+    to: affected,
+    topic: 'schedule',
+    kind: 'schedule:notices.weekPublished',
+    params: {weekStart},
+    target: {screen: 'Schedule', params: {view: 'shifts', week: weekStart}},
+  });
+  return {published: affected.length, notified: new Set(affected).size, skipped};
+}
+
+export const publishWeekHandler = handleInSteps(
+  publishWeek,
+  async ({server, read, org, actor, requestKey, input: {weekStart}}) => {
+    const where = datedWithin(weekFrom(weekStart));
+    const total: Publication = {published: 0, notified: 0, skipped: []};
+    for (const step of stepsByPerson(await read.list({collection: shiftDrafts, where}))) {
+      const part = await transact(server, org.id, change => publishStep(change, step, weekStart));
+      total.published += part.published;
+      total.notified += part.notified;
+      total.skipped.push(...part.skipped);
+    }
+    return transactOnce(server, org.id, requestKey, change => {
+      if (total.published > 0)
+        change.audit(actor, 'schedule:audit.weekPublished', {weekStart, changes: total.published});
+      return total;
+    });
+  },
+);

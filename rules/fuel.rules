@@ -1,0 +1,3 @@
+match /fuelStations/{id} {
+  allow read: if readsOwn(resource.data.orgId, FUEL());
+}
