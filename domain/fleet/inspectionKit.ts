@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {defineCollection} from '../core/collection';
+import {companyRecord} from '../core/fields';
+import {indexById} from '../core/lists';
+import {compareText} from '../core/text';
+import {checklistItemSchema, STANDARD_CHECKLIST} from './checklist';
+import {vehicleSchema} from './vehicles';
+
+const listedVanSchema = vehicleSchema.pick({id: true, label: true, plate: true, status: true});
+export type ListedVan = z.infer<typeof listedVanSchema>;
+
+const contentsSchema = z.object({
+  checklist: z.array(checklistItemSchema),
+  vans: z.array(listedVanSchema),
+});
+export type InspectionKit = z.infer<typeof contentsSchema>;
+
+/**
+ * What a phone needs in order to inspect any van without signal. It is one document, under the
+ * company's id, so it costs one read whatever the size of the fleet.
+ */
+export const inspectionKits = defineCollection({
+  name: 'inspectionKits',
+  schema: companyRecord.extend(contentsSchema.shape),
+});
+
+export const STARTER_KIT: InspectionKit = {checklist: STANDARD_CHECKLIST, vans: []};
+
+export const withVans = (
+  listed: readonly ListedVan[],
+  changed: readonly ListedVan[],
+): ListedVan[] =>
+  [...indexById([...listed, ...changed]).values()]
+    .filter(van => van.status !== 'retired')
+    .map(({id, label, plate, status}) => ({id, label, plate, status}))
+    .sort((a, b) => compareText(a.label, b.label));
