@@ -80,6 +80,7 @@ function isLastDayWork(orgId, position, madeAt) {
 }
 
 function isText(value, max) { return value is string && value.size() <= max; }
+function isInstant(value) { return value is int && value >= 0 && value < 4102444800000; }
 function isDay(value) { return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'); }
 function isUuid(value) { return value.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}'); }
 
@@ -113,7 +114,7 @@ match /receipts/{id} {
       && id == [receipt.subjectType, receipt.subjectId, string(receipt.version), request.auth.uid].join('_')
       && (receipt.contentHash == null || isText(receipt.contentHash, 64))
       && (receipt.signatureId == null || isUuid(receipt.signatureId))
-      && receipt.acknowledgedAt is int;
+      && isInstant(receipt.acknowledgedAt);
   }
 
   allow read: if readsReceipt(resource.data);

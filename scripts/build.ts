@@ -36,7 +36,10 @@ function phone(platform: 'android' | 'ios'): string {
     ...(metroCacheIsFresh ? [] : ['--reset-cache']),
   ]);
   metroCacheIsFresh = true;
-  requireOnlyShipped(JSON.parse(readFileSync(map, 'utf8')).sources);
+  const {sections}: {sections: {map: {sources: string[]}}[]} = JSON.parse(
+    readFileSync(map, 'utf8'),
+  );
+  requireOnlyShipped(sections.flatMap(section => section.map.sources));
   execFileSync(HERMESC, [
     '-O',
     '-w',

@@ -52,7 +52,8 @@ export async function startEmulators(onExit: OnExit): Promise<void> {
   await requireFreePorts(emulatorPorts);
   mkdirSync(SCRATCH, {recursive: true});
   joinRules();
-  watch('rules', () => setTimeout(joinRules, 200));
+  const rejoin = setTimeout(joinRules, 500);
+  watch('rules', () => rejoin.refresh());
 
   const bundler = await context(
     functionsBundle('dev/functions/index.ts', 'dev/functions/lib/index.js'),

@@ -64,7 +64,11 @@ export function storedBounds(
   return {
     filters: [
       ['orgId', '==', orgId],
-      ...where.map(([field, operator, value]): Filter => [field, operator, stored(field, value)]),
+      ...where.map(([field, operator, value]): Filter => [
+        field === 'id' ? '__name__' : field,
+        operator,
+        stored(field, value),
+      ]),
     ],
     cursor: startAfter && orderBy.map(([field], index) => stored(field, startAfter[index])),
   };

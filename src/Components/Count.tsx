@@ -4,13 +4,13 @@ import {useColors} from '../hooks/useColors';
 import Text from './Text';
 
 /** An unread or waiting count. Zero shows nothing. */
-const Count = ({value}: {value: number}): ReactNode => {
+const Count = ({value, max = 99}: {value: number; max?: number}): ReactNode => {
   const colors = useColors();
   if (value <= 0) return null;
   return (
     <View style={[styles.count, {backgroundColor: colors.dangerFill}]}>
       <Text variant="micro" color="onFill" center maxFontSizeMultiplier={1.3}>
-        {value > 99 ? '99+' : value}
+        {value > max ? `${max}+` : value}
       </Text>
     </View>
   );

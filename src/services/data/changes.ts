@@ -1,4 +1,4 @@
-import type {StoredRecord} from './liveQuery';
+import {describeQuery, type AnyQuery, type StoredRecord} from './liveQuery';
 
 /** A write is stamped a moment before it commits, so a slightly older stamp may still appear. */
 const COMMIT_LAG = 5000;
@@ -22,14 +22,36 @@ export interface Snapshot {
   stamps: StoredRecord[];
 }
 
+export const changesSince = (base: Result, query: AnyQuery): AnyQuery => ({
+  ...query,
+  where: [
+    ...(query.where ?? []),
+    [query.orderBy?.[0]?.[0] ?? 'updatedAt', '>', base.mark?.settled ?? 0],
+  ],
+});
+
+function newestFirst(records: StoredRecord[], {orderBy, limit}: AnyQuery): StoredRecord[] {
+  if (!orderBy) return records;
+  const lead = (a: object, b: object): number =>
+    orderBy.map(([field]) => Reflect.get(b, field) - Reflect.get(a, field)).find(Boolean) ?? 0;
+  return records.sort(lead).slice(0, limit);
+}
+
 /** Lays what changed since `base.mark` over `base`. */
-export function applyChanges(base: Result, query: string, {records, stamps}: Snapshot): Result {
+export function applyChanges(base: Result, query: AnyQuery, {records, stamps}: Snapshot): Result {
   const changed = new Set(stamps.map(stamp => stamp.id));
   const newestBefore = base.mark?.newest ?? 0;
   const newest = stamps.reduce((latest, {updatedAt}) => Math.max(latest, updatedAt), newestBefore);
   return {
-    records: [...base.records.filter(record => !changed.has(record.id)), ...records],
+    records: newestFirst(
+      [...base.records.filter(record => !changed.has(record.id)), ...records],
+      query,
+    ),
     // This listen has looked again behind the last one's newest stamp, which settles it.
-    mark: {query, newest, settled: Math.max(newestBefore, newest - COMMIT_LAG)},
+    mark: {
+      query: describeQuery(query),
+      newest,
+      settled: Math.max(newestBefore, newest - COMMIT_LAG),
+    },
   };
 }

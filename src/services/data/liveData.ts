@@ -6,7 +6,7 @@
 import {QueryClient} from '@tanstack/react-query';
 import {MINUTE} from '../../../domain/core/time';
 import {isDenial} from '../firebase/errors';
-import {applyChanges, type Result} from './changes';
+import {applyChanges, changesSince, type Result} from './changes';
 import type {Source} from './firestoreSource';
 import {
   cacheKeyOf,
@@ -129,18 +129,16 @@ export class LiveData {
   private listen(key: string, watch: Watch): void {
     const {scope, query} = watch;
     if (watch.stop || !watch.restored || scope.uid !== this.uid) return;
-    const described = describeQuery(query);
+
     const held = this.entry(key)?.result;
-    const base = held?.mark?.query === described ? held : {records: []};
-    const asked: AnyQuery = query.byChange
-      ? {...query, where: [...(query.where ?? []), ['updatedAt', '>', base.mark?.settled ?? 0]]}
-      : query;
+    const base = held?.mark?.query === describeQuery(query) ? held : {records: []};
+
     watch.stop = this.source.listen(
       scope.orgId,
-      asked,
+      query.byChange ? changesSince(base, query) : query,
       snapshot => {
         const result = query.byChange
-          ? applyChanges(base, described, snapshot)
+          ? applyChanges(base, query, snapshot)
           : {records: snapshot.records};
         this.publish(key, {result});
         this.saved.write(key, result);

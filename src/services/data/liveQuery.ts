@@ -20,8 +20,9 @@ export interface LiveQuery<T, Field = keyof T & string> extends Query<T, Field> 
   /** A lasting name for a query whose bounds roll, so that yesterday's result opens offline today. */
   savedAs?: string;
   /**
-   * Read only what changed since the saved result. It needs filters on fields that never change, a
-   * collection that removes nothing or leaves tombstones, and no order or limit.
+   * Read only what changed since the saved result. It needs filters on fields that never change, and
+   * a collection that removes nothing or leaves tombstones. With a limit, the records must never
+   * change, and be ordered by a server time, newest first, then by numbers.
    */
   byChange?: boolean;
 }
