@@ -1,0 +1,53 @@
+import Papa from 'papaparse';
+import {groupBy} from '../../core/lists';
+import {Refusal} from '../../core/refusal';
+import type {Sheet, SheetRow} from '../fileKind';
+import {MAX_TITLE_ROWS} from '../limits';
+import {decimalMarkOf, keepRow} from './sheetRows';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SAMPLE_LENGTH = 100_000;
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+  } catch {
+    throw new Refusal('imports:errors.notUtf8');
+  }
+}
+
+// Papa Parse's own guess is misled by title rows and by decimal commas.
+function delimiterOf(text: string): string | undefined {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const fits = DELIMITERS.map(delimiter => {
+    const {data} = Papa.parse<string[]>(sample, {delimiter, preview: 2 * MAX_TITLE_ROWS});
+    const split = data.filter(row => row.length > 1);
+    const alike = [...groupBy(split, row => row.length).values()].map(rows => rows.length);
+    return split.filter(row => row.length > 2).length + Math.max(0, ...alike);
+  });
+  return DELIMITERS[fits.indexOf(Math.max(...fits))];
+}
+
+export function readDelimited(bytes: Uint8Array): Sheet {
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const delimiter = delimiterOf(text);
+  const rows: SheetRow[] = [];
+  let line = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // The fast mode splits the whole file before the first row, too late for the row limit.
+    fastMode: false,
+    step({data, errors}) {
+      line += 1;
+      if (errors.length > 0) throw new Refusal('imports:errors.openQuote', {row: line});
+      keepRow(rows, line, data);
+    },
+  });
+  return {
+    name: '',
+    rows,
+    decimalMark: decimalMarkOf(rows, delimiter === ';' ? ',' : '.'),
+    delimited: {endsMidLine: rows.at(-1)?.line === line},
+  };
+}

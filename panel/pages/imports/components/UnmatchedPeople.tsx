@@ -1,0 +1,60 @@
+import {Text} from '@mantine/core';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {nameSuggester, unmatchedAmong, type Named} from '../../../../domain/imports/people';
+import {useCompany} from '../../../../src/context/CompanyContext';
+import {DataTable} from '../../../components';
+import {usePeople} from '../usePeople';
+import Attention from './Attention';
+import LinkPerson from './LinkPerson';
+
+interface Props {
+  /** Everyone whom the file names. Only those who match nobody are shown. */
+  named: readonly Named[];
+  /** What becomes of their rows meanwhile. */
+  detail: string;
+}
+
+const UnmatchedPeople = ({named, detail}: Props): ReactNode => {
+  const {t} = useTranslation('imports');
+  const {can} = useCompany();
+  const {data: people} = usePeople();
+  const rows = useMemo(() => {
+    if (!people) return [];
+    const inFile = new Set<string | null>(named.map(one => one.transporterId));
+    const candidates = people.filter(one => one.active && !inFile.has(one.transporterId));
+    const suggest = nameSuggester(candidates);
+    return unmatchedAmong(named, people)
+      .map(one => ({id: one.transporterId, named: one, candidates, suggested: suggest(one.name)}))
+      .sort((a, b) => Number(!a.suggested) - Number(!b.suggested));
+  }, [named, people]);
+
+  if (rows.length === 0) return null;
+  return (
+    <Attention title={t('unmatched.title', {count: rows.length})} detail={detail}>
+      <DataTable
+        label={t('unmatched.label')}
+        pageSize={5}
+        rows={rows}
+        columns={[
+          {title: t('unmatched.inFile'), cell: row => row.named.name ?? '—'},
+          {title: t('fields.transporterId'), cell: row => row.id},
+          {
+            title: t('unmatched.sameAs'),
+            width: 440,
+            cell: ({id, ...link}) =>
+              can('writeAll', 'members') ? (
+                <LinkPerson {...link} />
+              ) : (
+                <Text size="sm" c="dimmed">
+                  {t('unmatched.askManager')}
+                </Text>
+              ),
+          },
+        ]}
+      />
+    </Attention>
+  );
+};
+
+export default UnmatchedPeople;
