@@ -1,3 +1,7 @@
+function isOwnDetail(record) {
+  return record.memberId == myId(record.orgId) && isMember(record.orgId);
+}
+
 match /accounts/{uid} {
   allow get: if request.auth.uid == uid;
 }
@@ -9,10 +13,10 @@ match /members/{id} {
     || (resource.data.userId == request.auth.uid && isMember(resource.data.orgId));
 }
 match /profiles/{id} {
-  allow read: if readsRecord(resource.data, MEMBERS());
+  allow read: if isOwnDetail(resource.data) || readsAll(resource.data.orgId, MEMBERS());
 }
 match /phones/{id} {
-  allow read: if (resource.data.memberId == myId(resource.data.orgId) && isMember(resource.data.orgId))
+  allow read: if isOwnDetail(resource.data)
     || (resource.data.hidden == false && readsAll(resource.data.orgId, MEMBERS()));
 }
 match /permissions/{id} {

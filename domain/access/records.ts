@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineCollection} from '../core/collection';
 import {companyRecord, id, instant} from '../core/fields';
-import {LEVELS, RESOURCES, ROLES} from './permissions';
+import {LEVELS, RESOURCES, ROLES, type Role} from './permissions';
 
 export const MAX_COMPANIES_PER_USER = 20;
 
@@ -26,6 +26,8 @@ const memberSchema = companyRecord.extend({
   grants: z.string(),
   factorId: z.string().nullable(),
   displayName: z.string(),
+  /** Work that was queued under an earlier name is still taken. */
+  formerNames: z.array(z.string()).optional(),
   searchName: z.string(),
   phoneHidden: z.boolean(),
   active: z.boolean(),
@@ -41,6 +43,7 @@ const profileSchema = companyRecord.extend({
   transporterId: z.string().nullable(),
   payrollId: z.string().nullable(),
   qualifications: z.array(z.string()),
+  invitedAt: instant.optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 export const profiles = defineCollection({name: 'profiles', schema: profileSchema});
@@ -61,6 +64,8 @@ const permissionSchema = companyRecord.extend({
 export type Permission = z.infer<typeof permissionSchema>;
 export const permissions = defineCollection({name: 'permissions', schema: permissionSchema});
 
+export const permissionIdOf = (orgId: string, role: Role): string => `${orgId}_${role}`;
+
 const membershipSchema = memberSchema
   .pick({orgId: true, role: true, grants: true, displayName: true})
   .extend({orgName: z.string()});
@@ -71,10 +76,19 @@ const accountSchema = z.object({
   id,
   updatedAt: instant,
   memberships: z.array(membershipSchema),
-  factorId: z.string().nullable(),
+  factorId: z.string().nullable().default(null),
+  /** A recovery code was used, and only its ticket can pin the next factor. */
+  recovering: z.boolean().optional(),
+  recoveryCodesLeft: z.number().optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 export const accounts = defineCollection({name: 'accounts', schema: accountSchema});
+
+/** Marks a member whose account and claims have yet to follow a change. Its id is the member's. */
+export const staleAccounts = defineCollection({
+  name: 'staleAccounts',
+  schema: companyRecord.extend({userId: id}),
+});
 
 /** The claims that Vanward reads from an ID token. */
 export interface Claims {

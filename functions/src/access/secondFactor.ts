@@ -9,7 +9,7 @@ import type {Server} from '../core/server';
 export function pinFirstFactor({db}: Server, uid: string, factorId: string): Promise<void> {
   return db.runTransaction(async transaction => {
     const account = await transaction.get(db.collection(accounts.name).doc(uid));
-    const pinned: unknown = account.get('factorId');
+    const pinned: unknown = account.get('factorId') ?? null;
     if (pinned !== null && pinned !== factorId)
       throw new Refusal('common:errors.secondFactorNeeded');
     const {docs} = await transaction.get(db.collection(members.name).where('userId', '==', uid));

@@ -1,40 +1,82 @@
-import {isDeepStrictEqual} from 'node:util';
-import {FieldValue} from 'firebase-admin/firestore';
-import {accounts, members, orgs, type Membership} from '../../../domain/access/records';
-import {parseStored} from '../../../domain/core/collection';
-import {Reader} from '../core/reader';
-import type {Server} from '../core/server';
-
-async function membershipsOf({db}: Server, uid: string): Promise<Membership[]> {
-  const {docs} = await db.collection(members.name).where('userId', '==', uid).get();
-  const active = docs
-    .flatMap(doc => parseStored(members, doc.id, doc.data()) ?? [])
-    .filter(member => member.active);
-  return Promise.all(
-    active.map(async ({orgId, role, grants, displayName}) => {
-      const org = await new Reader(db, orgId).require(orgs, orgId);
-      return {orgId, role, grants, displayName, orgName: org.name};
-    }),
-  );
-}
-
-/**
- * Brings a user's claims and account document in line with their member documents. Claims go
- * first, because an open app refreshes its token when it sees the account change.
+/*
+ * A user's account document and token claims follow their member documents, but can't share a
+ * transaction with them. So whatever changes a member also leaves a mark, which goes only when both
+ * have caught up. Lagging claims never let anyone in, since the live member must allow too.
  */
-export async function syncAccount(server: Server, uid: string): Promise<void> {
-  let written: Membership[] | undefined;
-  let memberships = await membershipsOf(server, uid);
-  // Claims have no transactions, so look again in case another company changed this user meanwhile.
-  while (!isDeepStrictEqual(memberships, written)) {
-    await server.auth.setCustomUserClaims(uid, {
-      orgs: Object.fromEntries(memberships.map(({orgId, grants}) => [orgId, grants])),
-    });
-    await server.db
-      .collection(accounts.name)
-      .doc(uid)
-      .update({memberships, updatedAt: FieldValue.serverTimestamp()});
-    written = memberships;
-    memberships = await membershipsOf(server, uid);
-  }
+import type {DocumentSnapshot} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import {claimsFor, claimsMatch} from '../../../domain/access/claims';
+import {staleAccounts, type Member} from '../../../domain/access/records';
+import type {Job} from '../core/area';
+import type {Change} from '../core/change';
+import type {Server} from '../core/server';
+import {alignAccounts} from './accountRecords';
+import {createPacer, inGroups} from './pacing';
+
+/** The most values that an `in` filter takes. */
+const GROUP_SIZE = 30;
+/** Claims updates that someone waits for. The rest are left to the job, or to each user's own app. */
+const UPDATES_IN_A_CALL = 50;
+const UPDATES_IN_A_JOB = 2000;
+
+export const markStale = (change: Change, {id, userId}: Pick<Member, 'id' | 'userId'>): void =>
+  change.set(staleAccounts, {id, userId});
+
+/** Returns a function that brings users in line, or resolves to false once `updates` are used up. */
+function createSync(server: Server, updates: number): (uids: string[]) => Promise<boolean> {
+  const pace = createPacer();
+  let left = updates;
+  return async function sync(uids) {
+    const aligned = await alignAccounts(server, uids);
+    const membershipsOf = (uid: string) => aligned.get(uid)?.memberships ?? [];
+    const {users} = await server.auth.getUsers(uids.map(uid => ({uid})));
+    const behind = users.filter(
+      ({uid, customClaims}) => !claimsMatch(customClaims?.orgs, membershipsOf(uid)),
+    );
+    const due = behind.slice(0, left);
+    if (due.length === 0) return behind.length === 0;
+    left -= due.length;
+    for (const {uid} of due) {
+      await pace();
+      await server.auth.setCustomUserClaims(uid, claimsFor(membershipsOf(uid)));
+    }
+    return sync(uids);
+  };
 }
+
+async function clearMarks(server: Server, marks: DocumentSnapshot[], updates: number) {
+  const sync = createSync(server, updates);
+  await inGroups(marks, GROUP_SIZE, async group => {
+    try {
+      if (!(await sync([...new Set(group.map((mark): string => mark.get('userId')))]))) return;
+      const batch = server.db.batch();
+      // A mark that was written again stands for a newer change, and must stay.
+      for (const {ref, updateTime} of group) batch.delete(ref, {lastUpdateTime: updateTime});
+      await batch.commit();
+    } catch (error) {
+      logger.warn('Some accounts are left for the next sync', String(error));
+    }
+  });
+}
+
+export async function syncAccount(server: Server, uid: string): Promise<void> {
+  await createSync(server, UPDATES_IN_A_CALL)([uid]);
+}
+
+/** Call it once a change to these members has committed. What it can't finish, the job does. */
+export async function syncMembers(server: Server, memberIds: readonly string[]): Promise<void> {
+  if (memberIds.length === 0) return;
+  const {db} = server;
+  const refs = [...new Set(memberIds)].map(id => db.collection(staleAccounts.name).doc(id));
+  const marks = (await db.getAll(...refs)).filter(mark => mark.exists);
+  await clearMarks(server, marks, UPDATES_IN_A_CALL);
+}
+
+export const syncStaleAccounts: Job = {
+  name: 'syncStaleAccounts',
+  schedule: '*/5 * * * *',
+  async run(server) {
+    const {docs} = await server.db.collection(staleAccounts.name).limit(UPDATES_IN_A_JOB).get();
+    await clearMarks(server, docs, UPDATES_IN_A_JOB);
+  },
+};

@@ -6,6 +6,7 @@ import {
   permissions,
   phones,
   profiles,
+  staleAccounts,
 } from '../../../../domain/access/records';
 import {auditEntries} from '../../../../domain/audit/records';
 import {MEMBERS, SELF_AND_STAFF, SIGNED_IN, type AccessRows} from '../table';
@@ -27,6 +28,11 @@ export const accessRows: AccessRows = {
       example: ({company}) => ({id: `${company.orgId}_entry`}),
       readers: ['owner'],
     },
+    ...[staleAccounts.name, 'reservedEmails'].map(name => ({
+      collection: {name},
+      example: ({driver}) => ({id: driver.uid, userId: driver.uid}),
+      readers: [],
+    })),
   ],
   callables: [{callable: pinFactor, callers: SIGNED_IN}],
 };
