@@ -4,6 +4,7 @@ import type {Org} from '../../domain/access/records';
 import {newRoute, routes, type Route} from '../../domain/dispatch/routes';
 import {newVehicle, vehicles, type Vehicle} from '../../domain/fleet/vehicles';
 import {newShift, shifts} from '../../domain/schedule/shifts';
+import {listVans} from '../../functions/src/fleet/inspectionKit';
 
 export type Team = Awaited<ReturnType<typeof createTeam>>;
 
@@ -30,9 +31,10 @@ export async function createTeam(details: Partial<Org> = {}) {
   ]);
 
   const addVan = (label: string, more: Partial<Vehicle> = {}) =>
-    company.change(change => {
+    company.change(async change => {
       const van = newVehicle({id: change.newId(), label, plate: `PL ${label}`, ...more});
       change.set(vehicles, van);
+      await listVans(change, [van]);
       return van;
     });
 

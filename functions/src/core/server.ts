@@ -1,11 +1,13 @@
 import type {App} from 'firebase-admin/app';
 import {getAuth, type Auth} from 'firebase-admin/auth';
 import {getFirestore, type Firestore} from 'firebase-admin/firestore';
+import type {IdentitySettings} from '../access/identityToolkit';
 import type {PushSender} from '../notifications/pushSender';
 import type {WeatherSource} from '../weather/weatherSource';
 
 /** What an entry point hands in. Without one, the rest still works. */
 export interface ServerPorts {
+  identity?: IdentitySettings;
   push?: PushSender;
   weather?: WeatherSource;
 }

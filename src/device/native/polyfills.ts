@@ -1,6 +1,5 @@
 // What Hermes lacks: random values for UUIDs, plural rules for wording, and time zone offsets.
 import 'react-native-get-random-values';
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
