@@ -9,6 +9,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import {resolve as absolute} from 'node:path';
+import {setTimeout} from 'node:timers';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {context} from 'esbuild';
 import config from '../../firebase.dev.json';

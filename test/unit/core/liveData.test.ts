@@ -1,0 +1,104 @@
+import {LiveData} from '../../../src/services/data/liveData';
+import {cacheKeyOf} from '../../../src/services/data/liveQuery';
+import {createMemoryStore} from '../../../src/services/data/memoryStore';
+import {SavedCache} from '../../../src/services/data/savedCache';
+
+const SCOPE = {uid: 'rita', orgId: 'org'};
+const routes = {name: 'routes'};
+const pass = (millis = 0) => jest.advanceTimersByTimeAsync(millis);
+const record = (id, updatedAt) => ({id, updatedAt});
+
+async function openApp(storage, query, scope = SCOPE) {
+  const listens = [];
+  const source = {
+    listen(_orgId, asked, onSnapshot, fail) {
+      const stop = jest.fn();
+      listens.push({
+        asked,
+        stop,
+        fail,
+        answer: (records, removed = []) => onSnapshot({records, stamps: [...records, ...removed]}),
+      });
+      return stop;
+    },
+  };
+  const data = new LiveData(source, new SavedCache(storage, jest.fn()), jest.fn());
+  data.listenAs(scope.uid);
+  const unwatch = data.watch(scope, query);
+  await pass();
+  const entry = () => data.queryClient.getQueryData([cacheKeyOf(scope, query)]);
+  return {data, listens, unwatch, entry, shown: () => entry()?.result?.records.map(({id}) => id)};
+}
+
+let storage;
+beforeEach(() => {
+  jest.useFakeTimers();
+  storage = createMemoryStore();
+});
+
+async function saveAnswer(query, records) {
+  (await openApp(storage, query)).listens[0].answer(records);
+  await pass();
+}
+
+test('a rolling query opens with yesterday’s result before the server answers', async () => {
+  const from = date => ({collection: routes, savedAs: 'mine', where: [['date', '>=', date]]});
+  await saveAnswer(from('2027-01-07'), [record('a', 1)]);
+  expect((await openApp(storage, from('2027-01-08'))).shown()).toEqual(['a']);
+});
+
+test.each([{uid: 'carl'}, {orgId: 'other'}])('nothing saved shows under %o', async other => {
+  await saveAnswer({collection: routes}, [record('a', 1)]);
+  expect(
+    (await openApp(storage, {collection: routes}, {...SCOPE, ...other})).shown(),
+  ).toBeUndefined();
+});
+
+test('by change, it asks only for what is newer, and applies edits and removals', async () => {
+  const query = {collection: routes, byChange: true};
+  await saveAnswer(query, [
+    record('kept', 1000),
+    record('edited', 2000),
+    record('removed', 90_000),
+  ]);
+
+  const app = await openApp(storage, query);
+  expect(app.listens[0].asked.where).toEqual([['updatedAt', '>', 85_000]]);
+  app.listens[0].answer(
+    [record('edited', 95_000), record('committed late', 89_000)],
+    [record('removed', 96_000)],
+  );
+  expect(app.shown()).toEqual(['kept', 'edited', 'committed late']);
+});
+
+test('by change with a limit, it keeps the newest', async () => {
+  const query = {collection: routes, byChange: true, orderBy: [['updatedAt', 'desc']], limit: 2};
+  await saveAnswer(query, [record('b', 20_000), record('a', 10_000)]);
+  const app = await openApp(storage, query);
+  app.listens[0].answer([record('c', 30_000), record('b', 20_000)]);
+  expect(app.shown()).toEqual(['c', 'b']);
+});
+
+test('a denial erases what was saved, and another failure keeps it', async () => {
+  await saveAnswer({collection: routes}, [record('a', 1)]);
+  const app = await openApp(storage, {collection: routes});
+  app.listens[0].fail({code: 'internal'});
+  expect(app.shown()).toEqual(['a']);
+
+  app.data.retryFailed();
+  app.listens[1].fail({code: 'permission-denied'});
+  await pass();
+  expect(app.entry()).toEqual({failure: 'denied'});
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('screens share one listener, which ends a while after the last has left', async () => {
+  const app = await openApp(storage, {collection: routes});
+  app.data.watch(SCOPE, {collection: routes})();
+  app.unwatch();
+  await pass(30_000);
+  expect(app.listens).toHaveLength(1);
+  expect(app.listens[0].stop).not.toHaveBeenCalled();
+  await pass(31_000);
+  expect(app.listens[0].stop).toHaveBeenCalledTimes(1);
+});
