@@ -1,3 +1,6 @@
 match /routes/{id} {
   allow read: if readsRecord(resource.data, DISPATCH());
 }
+match /callOuts/{id} {
+  allow read: if readsRecord(resource.data, DISPATCH());
+}

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {WordingKey} from '../../src/i18n/resources';
 import {defineCollection} from '../core/collection';
-import {companyRecord, id} from '../core/fields';
+import {companyRecord, id, instant, ownedRecord} from '../core/fields';
 import type {WordingParams} from '../core/refusal';
 
 /** What a member can switch pushes off for. */
@@ -27,6 +27,8 @@ const contentSchema = z.object({
   target: z.object({screen: z.string(), params: z.record(z.string(), z.string()).optional()}),
 });
 
+export type Target = z.infer<typeof contentSchema>['target'];
+
 export interface Notice extends z.infer<typeof contentSchema> {
   /** Member ids. */
   to: readonly string[];
@@ -37,3 +39,17 @@ export interface Notice extends z.infer<typeof contentSchema> {
 const notificationSchema = companyRecord.extend({...contentSchema.shape, memberId: id});
 export type Notification = z.infer<typeof notificationSchema>;
 export const notifications = defineCollection({name: 'notifications', schema: notificationSchema});
+
+/** How far a member has read their inbox, by the server's clock. Its id is the member's. */
+export const inboxMarks = defineCollection({
+  name: 'inboxMarks',
+  schema: ownedRecord.extend({seenUpTo: instant}),
+  replaceable: true,
+});
+
+/** The topics that a member wants no pushes for. Its id is the member's. */
+export const pushPreferences = defineCollection({
+  name: 'pushPreferences',
+  schema: ownedRecord.extend({muted: z.array(z.enum(TOPICS))}),
+  replaceable: true,
+});

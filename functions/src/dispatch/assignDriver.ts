@@ -1,0 +1,54 @@
+import {Refusal} from '../../../domain/core/refusal';
+import {assignDriver} from '../../../domain/dispatch/callables';
+import {absenceOf, workingShiftOf, type PersonDay} from '../../../domain/dispatch/personDay';
+import type {Route} from '../../../domain/dispatch/routes';
+import {newShift, shifts} from '../../../domain/schedule/shifts';
+import type {Change} from '../core/change';
+import {handle} from '../core/handlers';
+import {routeAsSeen, swapPartner} from './booking';
+import {coverShift, giveRoute} from './handOver';
+import {personOn} from './lookups';
+import {tellDriver} from './tell';
+
+const START_OF_UNTIMED_ROUTE = '09:00';
+
+function ensureRouteShift(change: Change, person: PersonDay, route: Route): void {
+  const own = workingShiftOf(person);
+  const start = route.standUpTime ?? START_OF_UNTIMED_ROUTE;
+  if (!own) change.set(shifts, newShift({memberId: person.id, date: route.date, start}));
+  else if (own.kind !== 'route') change.update(shifts, own.id, {kind: 'route'});
+}
+
+export const assignDriverHandler = handle(assignDriver, async call => {
+  const {change, actor, input} = call;
+  const route = await routeAsSeen(change, input, 'memberId');
+  const {code, date} = route;
+  if (input.memberId === route.memberId) return;
+  giveRoute(change, route, input.memberId);
+  if (input.memberId === null) {
+    change.audit(actor, 'dispatch:audit.driverUnassigned', {code, date});
+    return tellDriver(call, route.memberId, 'dispatch:notices.routeTaken', {code, date});
+  }
+
+  const [incoming, outgoing] = await Promise.all([
+    personOn(change, date, input.memberId),
+    route.memberId === null ? null : personOn(change, date, route.memberId),
+  ]);
+  const name = incoming.member.displayName;
+  const absence = absenceOf(incoming);
+  if (absence) throw new Refusal(`dispatch:errors.${absence}`, {name});
+  const partner = swapPartner(route, 'memberId', {...incoming, name}, input);
+  const trading = partner && outgoing && !absenceOf(outgoing) ? outgoing : null;
+  if (partner) giveRoute(change, partner, trading?.id ?? null);
+  change.audit(actor, 'dispatch:audit.assigned', {name, code, date});
+  await tellDriver(call, incoming.id, 'dispatch:notices.routeGiven', {code, date});
+
+  // Taking a called-out driver's last route covers the call-out.
+  if (outgoing?.shift?.status === 'called_out' && outgoing.routes.length === 1) {
+    return coverShift(call, {shift: outgoing.shift, routes: [route]}, incoming);
+  }
+  ensureRouteShift(change, incoming, route);
+  await (partner && trading
+    ? tellDriver(call, trading.id, 'dispatch:notices.routeGiven', {code: partner.code, date})
+    : tellDriver(call, route.memberId, 'dispatch:notices.routeTaken', {code, date}));
+});

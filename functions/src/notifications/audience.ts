@@ -1,0 +1,64 @@
+import type {UserRecord} from 'firebase-admin/auth';
+import {needsSecondFactor, ROLES} from '../../../domain/access/permissions';
+import {memberIdOf, type Claims} from '../../../domain/access/records';
+import {chunksOf, groupBy} from '../../../domain/core/lists';
+import {pushPreferences, type Topic} from '../../../domain/notifications/records';
+import {Reader} from '../core/reader';
+import type {Server} from '../core/server';
+import {phonesOf, type RegisteredPhone} from './pushDirectory';
+
+const USERS_PER_LOOKUP = 100;
+const VALUES_PER_FILTER = 30;
+
+/** A push shows company data, so it goes only to a session that could still open the company. */
+function isAdmitted(phone: RegisteredPhone, user: UserRecord | undefined, orgId: string): boolean {
+  const grants = (user?.customClaims as Claims | undefined)?.orgs?.[orgId];
+  const role = ROLES[Number(grants?.[0])];
+  if (!user || !role || user.disabled) return false;
+  if (phone.signedInAt < Date.parse(user.tokensValidAfterTime ?? '')) return false;
+  const factors = user.multiFactor?.enrolledFactors ?? [];
+  return !needsSecondFactor(role) || factors.some(factor => factor.uid === phone.factorId);
+}
+
+async function usersById({auth}: Server, uids: string[]): Promise<Map<string, UserRecord>> {
+  const found = await Promise.all(
+    chunksOf(uids, USERS_PER_LOOKUP).map(chunk => auth.getUsers(chunk.map(uid => ({uid})))),
+  );
+  return new Map(found.flatMap(({users}) => users.map(user => [user.uid, user] as const)));
+}
+
+// Asking for the exceptions costs one read per thirty people who keep the topic on.
+async function uidsMuting(read: Reader, topic: Topic, uids: string[]): Promise<Set<string>> {
+  const found = await Promise.all(
+    chunksOf(uids, VALUES_PER_FILTER).map(chunk =>
+      read.list({
+        collection: pushPreferences,
+        where: [
+          ['ownerUid', 'in', chunk],
+          ['muted', 'array-contains', topic],
+        ],
+      }),
+    ),
+  );
+  return new Set(found.flat().map(preferences => preferences.ownerUid));
+}
+
+/** The phones that may and want to hear of a topic, by member id. */
+export async function audienceOf(
+  server: Server,
+  orgId: string,
+  topic: Topic,
+  memberIds: readonly string[],
+): Promise<Map<string, RegisteredPhone[]>> {
+  const read = new Reader(server.db, orgId);
+  const phones = await phonesOf(read, memberIds);
+  const uids = [...new Set(phones.map(phone => phone.uid))];
+  const [users, muting] = await Promise.all([
+    usersById(server, uids),
+    uidsMuting(read, topic, uids),
+  ]);
+  return groupBy(
+    phones.filter(phone => !muting.has(phone.uid) && isAdmitted(phone, users.get(phone.uid), orgId)),
+    phone => memberIdOf(orgId, phone.uid),
+  );
+}
