@@ -1,6 +1,5 @@
 import {compareText, searchable} from '../core/text';
-import {MINUTE} from '../core/time';
-import {isWorking, shiftSpan, type Shift} from '../schedule/shifts';
+import {isWorking, shiftMinutes, type Shift} from '../schedule/shifts';
 import {absenceOf, isOnRoster, workingShiftOf, type Absence, type PersonDay} from './personDay';
 import type {Route} from './routes';
 
@@ -77,11 +76,9 @@ export function rankCandidates(
   const lengths = new Map<string, number>();
   function lengthOf(shift: Shift): number {
     const key = shift.date + shift.start + shift.end;
-    if (!lengths.has(key)) {
-      const {from, to} = shiftSpan(shift, timezone);
-      lengths.set(key, (to - from) / MINUTE);
-    }
-    return lengths.get(key) ?? 0;
+    const length = lengths.get(key) ?? shiftMinutes(shift, timezone);
+    lengths.set(key, length);
+    return length;
   }
   const scheduled = new Map<string, number>();
   for (const shift of weekShifts.filter(isWorking)) {

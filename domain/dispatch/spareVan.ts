@@ -1,10 +1,20 @@
 import {groupBy, indexById} from '../core/lists';
 import {compareText, searchable} from '../core/text';
-import type {Vehicle} from '../fleet/vehicles';
+import {hasCriticalDefect, type Vehicle} from '../fleet/vehicles';
 import type {Route} from './routes';
 
+export const isRoadworthy = (van: Vehicle | null | undefined): boolean =>
+  van?.status === 'active' && !hasCriticalDefect(van);
+
+/** A service type may add to its van's, as "Standard Parcel - Large Van - Recycle" does. */
+function vanTypeFor(serviceType: string, fleetTypes: ReadonlySet<string>): string {
+  const type = searchable(serviceType);
+  const shorter = type.split(' - ').slice(0, -1).join(' - ');
+  return shorter && !fleetTypes.has(type) ? shorter : type;
+}
+
 /**
- * A free, active van for each of a day's routes that has none or one out of service, by route id.
+ * A free, roadworthy van for each of a day's routes that lacks one, by route id.
  * It is of the type of the van it relieves, or else of the route's service type. No van is proposed
  * twice, and a route that names no type takes from what the others leave.
  */
@@ -17,14 +27,18 @@ export function spareVans(
   const booked = new Set(dayRoutes.map(route => route.vehicleId));
   const freeByType = groupBy(
     vans
-      .filter(van => van.status === 'active' && !booked.has(van.id))
+      .filter(van => isRoadworthy(van) && !booked.has(van.id))
       .sort((a, b) => compareText(b.label, a.label)),
     van => searchable(van.type ?? ''),
   );
+  const fleetTypes = new Set(vans.map(van => searchable(van.type ?? '')));
   const needs = wanting
     .map(route => ({route, van: vansById.get(route.vehicleId ?? '')}))
-    .filter(({van}) => van?.status !== 'active')
-    .map(({route, van}) => ({route, type: searchable(van?.type ?? route.serviceType ?? '')}))
+    .filter(({van}) => !isRoadworthy(van))
+    .map(({route, van}) => ({
+      route,
+      type: vanTypeFor(van?.type ?? route.serviceType ?? '', fleetTypes),
+    }))
     .sort(
       (a, b) =>
         Number(!a.type) - Number(!b.type) ||

@@ -2,7 +2,7 @@ import {Refusal} from '../../../domain/core/refusal';
 import {assignSpareVans, assignVan} from '../../../domain/dispatch/callables';
 import {byHand} from '../../../domain/dispatch/routeDetails';
 import {routes, type Route} from '../../../domain/dispatch/routes';
-import {spareVans} from '../../../domain/dispatch/spareVan';
+import {isRoadworthy, spareVans} from '../../../domain/dispatch/spareVan';
 import {vehicles, type Vehicle} from '../../../domain/fleet/vehicles';
 import {handle} from '../core/handlers';
 import {routeAsSeen, swapPartner} from './booking';
@@ -34,7 +34,7 @@ export const assignVanHandler = handle(assignVan, async call => {
   const partner = swapPartner(route, 'vehicleId', booked, input);
   if (partner) {
     const relieved = route.vehicleId ? await change.get(vehicles, route.vehicleId) : null;
-    await giveVan(call, partner, relieved?.status === 'active' ? relieved : null);
+    await giveVan(call, partner, isRoadworthy(relieved) ? relieved : null);
   }
   await giveVan(call, route, van);
   change.audit(actor, 'dispatch:audit.assigned', {name, code, date});
@@ -46,8 +46,8 @@ export const assignSpareVansHandler = handle(assignSpareVans, async call => {
     change.list({collection: routes, where: [['date', '==', input.date]]}),
     change.list({collection: vehicles}),
   ]);
-  const active = new Set(vans.filter(van => van.status === 'active').map(van => van.id));
-  const wanting = dayRoutes.filter(route => !active.has(route.vehicleId ?? ''));
+  const sound = new Set(vans.filter(isRoadworthy).map(van => van.id));
+  const wanting = dayRoutes.filter(route => !sound.has(route.vehicleId ?? ''));
   const spares = spareVans(dayRoutes, vans);
   await Promise.all(
     wanting.map(route => {

@@ -1,6 +1,7 @@
+import {addDays} from '../../../domain/core/time';
 import {isOver} from '../../../domain/dispatch/callOuts';
 import type {Notice} from '../../../domain/notifications/records';
-import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
+import {shifts} from '../../../domain/schedule/shifts';
 import type {Change} from '../core/change';
 import type {CompanyCall} from '../core/handlers';
 import {staffWho} from '../core/people';
@@ -9,18 +10,30 @@ export type DispatchCall = CompanyCall<unknown> & {change: Change};
 
 type DatedParams = Notice['params'] & {date: string};
 
+/** Yesterday goes on for as long as its last shift to start runs past midnight. */
+async function isDayOver(
+  {change, today, server, org}: DispatchCall,
+  date: string,
+): Promise<boolean> {
+  if (date !== addDays(today, -1)) return date < today;
+  const latest = await change.list({
+    collection: shifts,
+    where: [['date', '==', date]],
+    orderBy: [['start', 'desc']],
+    limit: 1,
+  });
+  return latest.every(shift => isOver(shift, server.now(), org.timezone));
+}
+
 /** Nobody is told of their own action, or of a correction to a day that is over. */
 export async function tellDriver(
-  {change, actor, today, server, org}: DispatchCall,
+  call: DispatchCall,
   memberId: string | null,
   kind: Notice['kind'],
   params: DatedParams,
 ): Promise<void> {
-  if (memberId === null || memberId === actor.id) return;
-  if (params.date < today) {
-    const shift = await change.get(shifts, shiftIdOf(memberId, params.date));
-    if (!shift || isOver(shift, server.now(), org.timezone)) return;
-  }
+  const {change, actor, today} = call;
+  if (memberId === null || memberId === actor.id || (await isDayOver(call, params.date))) return;
   const screen = params.date > today ? 'Schedule' : 'Today';
   change.notify({to: [memberId], topic: 'dispatch', kind, params, target: {screen}});
 }
