@@ -5,6 +5,7 @@ import {mount} from '../../panel/mount';
 import {createPanelTheme, themeVariables} from '../../panel/shell/theme';
 import AccountControls from '../accounts/AccountControls';
 import {panelBeside} from '../localBackend';
+import PushControls from '../push/PushControls';
 import ScannerControls from '../timeclock/ScannerControls';
 import WeatherControls from '../weather/WeatherControls';
 import LinkControls from './LinkControls';
@@ -56,6 +57,7 @@ mount(
           <Stack>
             <LinkControls />
             <PhoneControls />
+            <PushControls />
           </Stack>
         </SimpleGrid>
       </Stack>

@@ -1,6 +1,6 @@
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
-import type {InlineConfig, Plugin} from 'vite';
+import {transformWithOxc, type InlineConfig, type Plugin} from 'vite';
 
 export const PAGES = {
   dev: 'dev/page/index.html',
@@ -40,6 +40,16 @@ const worklets: Plugin = {
   },
 };
 
+// This library ships JSX in .js files, as Metro allows.
+const qrCodeJsx: Plugin = {
+  name: 'qr-code-jsx',
+  enforce: 'pre',
+  transform: {
+    filter: {id: /react-native-qrcode-svg\/.*\.js$/},
+    handler: (source, id) => transformWithOxc(source, id, {lang: 'jsx'}),
+  },
+};
+
 export function viteConfig(mode: 'development' | 'production'): InlineConfig {
   const define = {__DEV__: String(mode === 'development'), global: 'globalThis'};
   return {
@@ -48,11 +58,11 @@ export function viteConfig(mode: 'development' | 'production'): InlineConfig {
     define,
     logLevel: 'error',
     appType: 'mpa',
-    plugins: [react(), worklets],
+    plugins: [react(), worklets, qrCodeJsx],
     resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
     optimizeDeps: {
       entries: Object.values(PAGES),
-      rolldownOptions: {resolve: {extensions}, transform: {define}},
+      rolldownOptions: {plugins: [qrCodeJsx], resolve: {extensions}, transform: {define}},
     },
   };
 }

@@ -19,6 +19,8 @@ interface Props<Row> {
   /** Shown in place of a table with no rows. */
   empty?: ReactNode;
   pageSize?: number;
+  /** Scrolls the rows under a head that stays in view. */
+  maxHeight?: string;
 }
 
 const DataTable = <Row extends {id: string}>({
@@ -27,6 +29,7 @@ const DataTable = <Row extends {id: string}>({
   rows,
   empty,
   pageSize = 50,
+  maxHeight,
 }: Props<Row>): ReactNode => {
   const {t} = useTranslation();
   const [wanted, setWanted] = useState(0);
@@ -52,14 +55,14 @@ const DataTable = <Row extends {id: string}>({
         role="group"
         aria-label={label}
         tabIndex={0}
-        style={{overflowX: 'auto', position: 'relative'}}>
+        style={{overflow: 'auto', position: 'relative', maxHeight}}>
         <Table
           aria-label={label}
           horizontalSpacing="sm"
           verticalSpacing="xs"
           highlightOnHover
           tabularNums>
-          <Table.Thead bg="var(--inset)">
+          <Table.Thead bg="var(--inset)" pos="sticky" top={0} style={{zIndex: 1}}>
             <Table.Tr>
               {columns.map((column, index) => (
                 <Table.Th key={index} w={column.width} ta={align(column)} c="dimmed" fz={13}>

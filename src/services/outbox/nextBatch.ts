@@ -14,11 +14,7 @@ function laneOf({path}: Item): string | undefined {
 
 /** The document that the rules will look up for this item, as far as its ids tell. */
 const lookUpOf = (item: Item): unknown =>
-  laneOf(item) ??
-  item.fields.subjectId ??
-  item.fields.channelId ??
-  item.fields.vehicleId ??
-  item.orgId;
+  laneOf(item) ?? item.fields.subjectId ?? item.fields.channelId ?? item.orgId;
 
 /** The records to send in the next commit, oldest first. */
 export function nextBatch(
