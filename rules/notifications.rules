@@ -9,7 +9,7 @@ match /inboxMarks/{id} {
   allow read: if isMineAlone(resource.data);
   allow create, update: if isOwnedWith(['seenUpTo'])
     && id == incoming().memberId
-    && incoming().seenUpTo is int
+    && isInstant(incoming().seenUpTo)
     && isMember(incoming().orgId);
 }
 match /pushPreferences/{id} {

@@ -1,23 +1,11 @@
 import {Refusal} from '../../../domain/core/refusal';
 import {assignDriver} from '../../../domain/dispatch/callables';
-import {absenceOf, workingShiftOf, type PersonDay} from '../../../domain/dispatch/personDay';
-import type {Route} from '../../../domain/dispatch/routes';
-import {newShift, shifts} from '../../../domain/schedule/shifts';
-import type {Change} from '../core/change';
+import {absenceOf} from '../../../domain/dispatch/personDay';
 import {handle} from '../core/handlers';
 import {routeAsSeen, swapPartner} from './booking';
-import {coverShift, giveRoute} from './handOver';
+import {coverShift, ensureRouteShift, giveRoute} from './handOver';
 import {personOn} from './lookups';
 import {tellDriver} from './tell';
-
-const START_OF_UNTIMED_ROUTE = '09:00';
-
-function ensureRouteShift(change: Change, person: PersonDay, route: Route): void {
-  const own = workingShiftOf(person);
-  const start = route.standUpTime ?? START_OF_UNTIMED_ROUTE;
-  if (!own) change.set(shifts, newShift({memberId: person.id, date: route.date, start}));
-  else if (own.kind !== 'route') change.update(shifts, own.id, {kind: 'route'});
-}
 
 export const assignDriverHandler = handle(assignDriver, async call => {
   const {change, actor, input} = call;

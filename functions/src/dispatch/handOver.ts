@@ -7,6 +7,19 @@ import {newShift, shifts} from '../../../domain/schedule/shifts';
 import type {Change} from '../core/change';
 import {tellDriver, type DispatchCall} from './tell';
 
+const START_OF_UNTIMED_ROUTE = '09:00';
+
+export function ensureRouteShift(
+  change: Change,
+  person: PersonDay,
+  route: Pick<Route, 'date' | 'standUpTime'>,
+): void {
+  const own = workingShiftOf(person);
+  const start = route.standUpTime ?? START_OF_UNTIMED_ROUTE;
+  if (!own) change.set(shifts, newShift({memberId: person.id, date: route.date, start}));
+  else if (own.kind !== 'route') change.update(shifts, own.id, {kind: 'route'});
+}
+
 export function giveRoute(change: Change, route: Route, memberId: string | null): void {
   change.update(routes, route.id, {
     ...byHand(route, {memberId}),
