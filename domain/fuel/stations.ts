@@ -6,13 +6,20 @@ import {companyRecord, id, optionalText, requiredText} from '../core/fields';
 /** Every phone keeps the whole list. */
 export const MAX_FUEL_STATIONS = 200;
 
+/** Takes a form's text too, where an empty field mustn't become zero. */
+const degrees = (limit: number): z.ZodType<number, number | string> =>
+  z.preprocess(
+    (value: number | string) => (typeof value === 'string' && value.trim() ? Number(value) : value),
+    z.number().min(-limit).max(limit),
+  );
+
 const detailsSchema = z.object({
   name: requiredText(80),
   address: optionalText(160),
   /** What a driver should know there: the card to use, a low canopy, the diesel lane. */
   note: optionalText(160),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: degrees(90),
+  lng: degrees(180),
   approved: z.boolean(),
 });
 

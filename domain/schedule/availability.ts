@@ -29,23 +29,26 @@ export const NOTHING_STATED: Stated = {weekly: {}, dates: {}};
 /** Keeps `dates` under the 400 entries that the rules take. */
 export const MAX_WEEKS_AHEAD = 52;
 
+export const usualOn = (stated: Stated | null | undefined, date: string): AvailabilityState =>
+  stated?.weekly[weekdayOf(date)] ?? 'available';
+
 export const availabilityOn = (
   stated: Stated | null | undefined,
   date: string,
-): AvailabilityState => stated?.dates[date] ?? stated?.weekly[weekdayOf(date)] ?? 'available';
+): AvailabilityState => stated?.dates[date] ?? usualOn(stated, date);
 
 /** Sets one date. Dates over a week old, and those that match the weekly pattern, are dropped. */
 export function stateDate(
-  {weekly, dates}: Stated,
+  stated: Stated,
   date: string,
   state: AvailabilityState,
   today: string,
 ): Stated {
   const oldest = addDays(today, -7);
-  const exceptions = Object.entries({...dates, [date]: state}).filter(
-    ([day, stated]) => day >= oldest && stated !== availabilityOn({weekly, dates: {}}, day),
+  const exceptions = Object.entries({...stated.dates, [date]: state}).filter(
+    ([day, chosen]) => day >= oldest && chosen !== usualOn(stated, day),
   );
-  return {weekly, dates: Object.fromEntries(exceptions)};
+  return {weekly: stated.weekly, dates: Object.fromEntries(exceptions)};
 }
 
 /** Makes one week the pattern for all. Dates set in other weeks still overrule it. */

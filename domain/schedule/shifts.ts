@@ -47,6 +47,9 @@ export const newShift = (
 export const isWorking = ({status}: Pick<Shift, 'status'>): boolean =>
   status === 'scheduled' || status === 'completed';
 
+export const isYetToStart = ({status, clockedInAt}: Shift): boolean =>
+  status === 'scheduled' && clockedInAt === null;
+
 /** A shift past midnight belongs to its start date and ends on the next. */
 export const shiftSpan = (
   {date, start, end}: Pick<Shift, 'date' | 'start' | 'end'>,

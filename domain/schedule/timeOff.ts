@@ -36,10 +36,10 @@ const overlaps = (a: DaySpan, b: DaySpan): boolean => a.start <= b.end && b.star
 const STANDING_STATUSES: TimeOffRequest['status'][] = ['pending', 'approved'];
 
 /** The pending and approved requests that touch a span. */
-export const standingDuring = (
-  requests: readonly TimeOffRequest[],
+export const standingDuring = <Request extends TimeOffRequest>(
+  requests: readonly Request[],
   span: DaySpan,
-): TimeOffRequest[] =>
+): Request[] =>
   requests.filter(request => STANDING_STATUSES.includes(request.status) && overlaps(request, span));
 
 export const standingOn = (

@@ -1,7 +1,23 @@
 import type {Area} from '../../Navigations/area';
+import DailyRefresh from './components/DailyRefresh';
+import FuelStationsScreen from './FuelStationsScreen';
 
 export interface FuelRoutes {
   FuelStations: undefined;
 }
 
-export const fuelArea: Area = {};
+export const fuelArea: Area = {
+  screens: {FuelStations: FuelStationsScreen},
+  destinations: [
+    {
+      screen: 'FuelStations',
+      label: 'fuel:titles.stations',
+      icon: 'speedometer-outline',
+      tone: 'success',
+      group: 'mine',
+      shortcut: true,
+      shown: ({can}) => can('readOwn', 'fuel'),
+    },
+  ],
+  slots: {companion: DailyRefresh},
+};

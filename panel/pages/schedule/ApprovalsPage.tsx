@@ -1,0 +1,78 @@
+import {Button, SegmentedControl, SimpleGrid} from '@mantine/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IoCheckmarkDoneOutline} from 'react-icons/io5';
+import {
+  APPROVAL_VIEWS,
+  useApprovals,
+  type ApprovalView,
+} from '../../../src/hooks/schedule/useApprovals';
+import {Card, Empty, Loaded, Page} from '../../components';
+import LeaveTable from './LeaveTable';
+import PendingRequest from './PendingRequest';
+
+/** Each card shown looks up that person's shifts. */
+const CARDS_AT_A_TIME = 12;
+
+const ApprovalsPage = (): ReactNode => {
+  const {t} = useTranslation(['schedule', 'common']);
+  const source = useApprovals();
+  const [view, setView] = useState<ApprovalView>('pending');
+  const [shown, setShown] = useState(CARDS_AT_A_TIME);
+  return (
+    <Page
+      title={t('titles.approvals')}
+      summary={t('approvals.summary')}
+      actions={
+        <SegmentedControl<ApprovalView>
+          aria-label={t('titles.approvals')}
+          color="brand"
+          value={view}
+          onChange={setView}
+          data={APPROVAL_VIEWS.map(value => ({
+            value,
+            label: t(`approvals.${value}.tab`, {total: source.data?.[value].length ?? '…'}),
+          }))}
+        />
+      }>
+      <Loaded source={source}>
+        {approvals => {
+          const requests = approvals[view];
+          if (requests.length === 0) {
+            return (
+              <Card>
+                <Empty
+                  Icon={IoCheckmarkDoneOutline}
+                  tone="success"
+                  title={t(`approvals.${view}.empty`)}
+                  message={t(`approvals.${view}.emptyDetail`)}
+                />
+              </Card>
+            );
+          }
+          if (view === 'approved') return <LeaveTable requests={requests} />;
+          return (
+            <>
+              <SimpleGrid cols={{base: 1, md: 2, xl: 3}}>
+                {requests.slice(0, shown).map(request => (
+                  <PendingRequest
+                    key={request.id}
+                    request={request}
+                    others={approvals.othersDuring(request)}
+                  />
+                ))}
+              </SimpleGrid>
+              {requests.length > shown && (
+                <Button variant="light" mx="auto" onClick={() => setShown(shown + CARDS_AT_A_TIME)}>
+                  {t('common:loadMore')}
+                </Button>
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+};
+
+export default ApprovalsPage;

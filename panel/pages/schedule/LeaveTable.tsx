@@ -1,0 +1,46 @@
+import {Button, Text} from '@mantine/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '../../../src/context/CompanyContext';
+import type {NamedRequest} from '../../../src/hooks/schedule/useApprovals';
+import {useCancelLeave} from '../../../src/hooks/schedule/useDecisions';
+import {useSpanFormat} from '../../../src/hooks/schedule/useSpanFormat';
+import {DataTable, type Column} from '../../components';
+
+const CancelButton = ({request}: {request: NamedRequest}): ReactNode => {
+  const {t} = useTranslation('schedule');
+  const {busy, run} = useCancelLeave(request);
+  return (
+    <Button variant="subtle" color="danger" size="compact-sm" loading={busy} onClick={run}>
+      {t('approvals.cancel')}
+    </Button>
+  );
+};
+
+const LeaveTable = ({requests}: {requests: NamedRequest[]}): ReactNode => {
+  const {t} = useTranslation('schedule');
+  const {can} = useCompany();
+  const spans = useSpanFormat();
+  const columns: Column<NamedRequest>[] = [
+    {
+      title: t('builder.person'),
+      cell: ({name}) => (
+        <Text size="sm" fw={600}>
+          {name}
+        </Text>
+      ),
+    },
+    {title: t('editor.days'), cell: request => spans.days(request)},
+    {title: t('request.reason'), cell: ({reason}) => reason},
+    {title: t('timeOff.note'), cell: ({decisionNote}) => decisionNote},
+    {
+      title: t('approvals.cancel'),
+      heading: null,
+      numeric: true,
+      cell: request => can('writeAll', 'timeOff') && <CancelButton request={request} />,
+    },
+  ];
+  return <DataTable label={t('views.timeOff')} columns={columns} rows={requests} />;
+};
+
+export default LeaveTable;

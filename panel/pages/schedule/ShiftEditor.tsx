@@ -1,0 +1,64 @@
+import {Modal} from '@mantine/core';
+import {useCallback, useState, type ReactNode} from 'react';
+import {addMinutes} from '../../../domain/core/time';
+import {publishedPlan, type PersonDay, type Plan} from '../../../domain/schedule/drafts';
+import {USUAL_SHIFT_MINUTES} from '../../../domain/schedule/shifts';
+import type {PlannedPerson} from '../../../domain/schedule/weekPlan';
+import {requiredContext} from '../../../src/context/requiredContext';
+import {useFormat} from '../../../src/hooks/useFormat';
+import ShiftForm from './ShiftForm';
+
+const FIRST_START = '09:30';
+const FIRST_PLAN: Plan = {
+  kind: 'route',
+  start: FIRST_START,
+  end: addMinutes(FIRST_START, USUAL_SHIFT_MINUTES),
+};
+
+const [OpenEditorContext, useOpenEditor] = requiredContext<(day: PersonDay) => void>('ShiftEditor');
+export {useOpenEditor};
+
+interface Props {
+  people: PlannedPerson[];
+  /** The grid, whose hundreds of cells aren't drawn again when the editor opens. */
+  children: ReactNode;
+}
+
+const ShiftEditor = ({people, children}: Props): ReactNode => {
+  const format = useFormat();
+  const [chosen, setChosen] = useState<PersonDay>();
+  const [opened, setOpened] = useState(false);
+  const [lastSaved, setLastSaved] = useState<Plan>();
+  const open = useCallback((day: PersonDay) => {
+    setChosen(day);
+    setOpened(true);
+  }, []);
+
+  const person = people.find(({id}) => id === chosen?.memberId);
+  const cell = person?.cells.find(({date}) => date === chosen?.date);
+  const likely = lastSaved ?? person?.cells.find(({plan}) => plan)?.plan ?? FIRST_PLAN;
+  return (
+    <OpenEditorContext value={open}>
+      {children}
+      <Modal
+        opened={opened && cell !== undefined}
+        onClose={() => setOpened(false)}
+        closeOnClickOutside={false}
+        size={520}
+        title={cell && `${person?.member.displayName} · ${format.day(cell.date)}`}>
+        {person && cell && (
+          <ShiftForm
+            key={person.id + cell.date}
+            week={person.cells}
+            cell={cell}
+            initial={cell.plan ?? publishedPlan(cell) ?? likely}
+            onSaved={setLastSaved}
+            onClose={() => setOpened(false)}
+          />
+        )}
+      </Modal>
+    </OpenEditorContext>
+  );
+};
+
+export default ShiftEditor;
