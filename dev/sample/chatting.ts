@@ -1,5 +1,9 @@
+import {randomUUID} from 'node:crypto';
+import {Timestamp} from 'firebase-admin/firestore';
 import {cursorIdOf, cursors, type Place} from '../../domain/chat/cursors';
 import {messages} from '../../domain/chat/messages';
+import {collectionPath} from '../../domain/core/collection';
+import {chunksOf} from '../../domain/core/lists';
 import type {LocalCompany, Person} from './localCompany';
 
 export const say = (
@@ -7,7 +11,6 @@ export const say = (
   sender: Person,
   channelId: string,
   text: string,
-  arrivedAt?: number,
 ): Promise<string> =>
   company.arrive(sender, {
     collection: messages,
@@ -17,9 +20,8 @@ export const say = (
       senderName: sender.name,
       text,
       imageId: null,
-      sequence: arrivedAt ?? Date.now(),
+      sequence: Date.now(),
     },
-    arrivedAt,
   });
 
 export const readUpTo = (company: LocalCompany, reader: Person, place: Place): Promise<string> =>
@@ -29,3 +31,31 @@ export const readUpTo = (company: LocalCompany, reader: Person, place: Place): P
     fields: {...place, readerName: reader.name},
     arrivedAt: place.readUpTo,
   });
+
+type Line = [sentAt: number, sender: Person, text: string];
+
+/** Stores a past conversation at once. The channel's summary follows when the triggers have run. */
+export async function storeHistory(
+  {server: {db}, orgId}: LocalCompany,
+  channelId: string,
+  lines: Line[],
+): Promise<void> {
+  const thread = db.collection(collectionPath(messages, channelId));
+  for (const chunk of chunksOf(lines, 500)) {
+    const batch = db.batch();
+    for (const [sequence, sender, text] of chunk) {
+      const at = Timestamp.fromMillis(sequence);
+      const owner = {orgId, ownerUid: sender.uid, memberId: sender.id, senderName: sender.name};
+      batch.set(thread.doc(randomUUID()), {
+        ...owner,
+        channelId,
+        text,
+        imageId: null,
+        sequence,
+        sentAt: at,
+        updatedAt: at,
+      });
+    }
+    await batch.commit();
+  }
+}

@@ -5,7 +5,7 @@ import {
   dispatchChannelIdOf,
 } from '../../../domain/chat/channels';
 import {MINUTE} from '../../../domain/core/time';
-import {readUpTo, say} from '../chatting';
+import {readUpTo, storeHistory} from '../chatting';
 import type {Person} from '../localCompany';
 import {nth, type Sample} from '../sample';
 
@@ -32,9 +32,11 @@ export async function seedChat({
     lines: Line[],
     read: [Person, minutesAgo: number][],
   ): Promise<void> {
-    for (const [ago, sender, text] of lines) {
-      await say(company, sender, channelId, text, now - ago * MINUTE);
-    }
+    await storeHistory(
+      company,
+      channelId,
+      lines.map(([ago, sender, text]) => [now - ago * MINUTE, sender, text]),
+    );
     await Promise.all(
       read.map(([reader, ago]) =>
         readUpTo(company, reader, {channelId, readUpTo: now - ago * MINUTE, muted: false}),
