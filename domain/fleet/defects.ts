@@ -12,6 +12,9 @@ const defectSchema = findingSchema.extend({...checklistItemSchema.shape, note: z
 export type Defect = z.infer<typeof defectSchema>;
 export const defects = defineCollection({name: 'defects', schema: defectSchema});
 
+export const criticalFirst = (a: ChecklistItem, b: ChecklistItem): number =>
+  Number(b.critical) - Number(a.critical);
+
 /** Each failed item once, worst first. It is critical if it was when asked, or is so now. */
 export function failuresOf(
   items: readonly CheckedItem[],
@@ -23,5 +26,5 @@ export function failuresOf(
   const failed = new Map(items.filter(item => !item.pass).map(item => [item.key, item]));
   return [...failed.values()]
     .map(item => ({...item, critical: critical.has(item.key)}))
-    .sort((a, b) => Number(b.critical) - Number(a.critical));
+    .sort(criticalFirst);
 }

@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Defect} from '../../../../domain/fleet/defects';
+import {Card, IconTile, Pill, Stack, Text} from '../../../Components';
+import {useItemName} from '../../../hooks/fleet/useItemName';
+import FindingTrail from './FindingTrail';
+
+const TONES = {closed: 'success', critical: 'danger', open: 'caution'} as const;
+
+const DefectCard = ({defect, children}: {defect: Defect; children?: ReactNode}): ReactNode => {
+  const {t} = useTranslation('fleet');
+  const name = useItemName()(defect);
+  const state = defect.repair ? 'closed' : defect.critical ? 'critical' : 'open';
+  return (
+    <Card label={name}>
+      <Stack row gap={12}>
+        <IconTile icon="construct-outline" tone={TONES[state]} square />
+        <Text variant="strong" grow>
+          {name}
+        </Text>
+        <Pill tone={TONES[state]} label={t(`defects.states.${state}`)} />
+      </Stack>
+      {defect.note ? <Text>{defect.note}</Text> : null}
+      <FindingTrail finding={defect} />
+      {children}
+    </Card>
+  );
+};
+
+export default DefectCard;

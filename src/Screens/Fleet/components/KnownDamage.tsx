@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Vehicle} from '../../../../domain/fleet/vehicles';
+import {Section, Stack} from '../../../Components';
+import PinRow from '../../../Components/van/PinRow';
+import VanDiagram from '../../../Components/van/VanDiagram';
+import {numbered} from '../../../Components/van/vanShapes';
+import {useFormat} from '../../../hooks/useFormat';
+import {useNavigate} from '../../../Navigations/useNavigate';
+
+const KnownDamage = ({van}: {van: Vehicle}): ReactNode => {
+  const {t} = useTranslation(['fleet', 'inspection']);
+  const format = useFormat();
+  const navigate = useNavigate();
+  const pins = numbered(van.knownDamage);
+  return (
+    <Section title={t('fields.damage')}>
+      <VanDiagram pins={pins}>
+        {() => (
+          <Stack gap={0}>
+            {pins.map(pin => (
+              <PinRow
+                key={pin.id}
+                pin={pin}
+                subtitle={`${t(`inspection:sides.${pin.side}`)} · ${format.moment(pin.reportedAt)}`}
+                onPress={() => navigate.to('Damage', {damageId: pin.id})}
+              />
+            ))}
+          </Stack>
+        )}
+      </VanDiagram>
+    </Section>
+  );
+};
+
+export default KnownDamage;

@@ -1,0 +1,58 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasCriticalDefect, type Vehicle} from '../../../../domain/fleet/vehicles';
+import {Banner, Button, Card, Divider, Pill, Stack, Text} from '../../../Components';
+import {STATUS_TONES} from '../../../Components/van/statusTones';
+import VanDrawing from '../../../Components/van/VanDrawing';
+import {useCompany} from '../../../context/CompanyContext';
+import {useFormat} from '../../../hooks/useFormat';
+import StatusSheet from './StatusSheet';
+
+const StatusCard = ({van}: {van: Vehicle}): ReactNode => {
+  const {t} = useTranslation('fleet');
+  const {can} = useCompany();
+  const format = useFormat();
+  const [changing, setChanging] = useState(false);
+  const tone = STATUS_TONES[van.status];
+  const unsafe = van.status === 'active' && hasCriticalDefect(van);
+  const facts = [
+    [t('fields.plate'), van.plate],
+    [t('fields.vin'), van.vin],
+    [t('fields.lastPreRoute'), van.lastPreRoute && format.day(van.lastPreRoute.date)],
+  ];
+  return (
+    <Card>
+      <Stack row gap={10}>
+        <Stack grow gap={6} align="flex-start">
+          <Pill tone={tone} label={t(`statuses.${van.status}`)} />
+          <Text variant="section">{van.type ?? van.label}</Text>
+        </Stack>
+        <VanDrawing side="left" width="38%" />
+      </Stack>
+      {van.status !== 'active' && <Banner tone={tone} message={van.statusNote} />}
+      {unsafe && <Banner tone="danger" message={t('status.unsafe')} />}
+      <Divider />
+      <Stack gap={4}>
+        {facts.map(([name, value]) => (
+          <Stack key={name} row justify="space-between">
+            <Text variant="secondary">{name}</Text>
+            <Text variant="label" selectable>
+              {value || '—'}
+            </Text>
+          </Stack>
+        ))}
+      </Stack>
+      {can('writeAll', 'fleet') && (
+        <Button
+          look={unsafe ? 'danger' : 'outline'}
+          compact
+          label={t(unsafe ? 'status.ground' : 'status.change')}
+          onPress={() => setChanging(true)}
+        />
+      )}
+      {changing && <StatusSheet van={van} onClose={() => setChanging(false)} />}
+    </Card>
+  );
+};
+
+export default StatusCard;

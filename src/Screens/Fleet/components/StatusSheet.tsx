@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {changeVanStatus} from '../../../../domain/fleet/callables';
+import type {Vehicle} from '../../../../domain/fleet/vehicles';
+import {Banner, Chips, FormText, FormValue} from '../../../Components';
+import {useCall} from '../../../hooks/data/useCall';
+import {useStatusForm} from '../../../hooks/fleet/useStatusForm';
+import NoteSheet from './NoteSheet';
+
+const StatusSheet = ({van, onClose}: {van: Vehicle; onClose(): void}): ReactNode => {
+  const {t} = useTranslation(['fleet', 'common']);
+  const call = useCall();
+  const {form, options, warning} = useStatusForm(van);
+  return (
+    <NoteSheet
+      title={t('status.of', {van: van.label})}
+      form={form}
+      submitLabel={t('common:save')}
+      onSubmit={input => call(changeVanStatus, input)}
+      onClose={onClose}>
+      <FormValue control={form.control} name="status">
+        {bound => <Chips {...bound} wrap label={t('fields.status')} options={options} />}
+      </FormValue>
+      <Banner tone="caution" message={warning} />
+      <FormText
+        control={form.control}
+        name="note"
+        label={t('status.note')}
+        hint={t('status.noteHint')}
+        multiline
+      />
+    </NoteSheet>
+  );
+};
+
+export default StatusSheet;

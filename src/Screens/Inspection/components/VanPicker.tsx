@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Loaded, PickerSheet, Sheet} from '../../../Components';
+import {useInspectionKit} from '../../../hooks/fleet/useInspectionKit';
+
+interface Props {
+  value: string | null;
+  onChange(vehicleId: string): void;
+  onClose(): void;
+}
+
+const VanPicker = (props: Props): ReactNode => {
+  const {t} = useTranslation(['inspection', 'fleet']);
+  const kit = useInspectionKit();
+  if (!kit.data) {
+    return (
+      <Sheet title={t('van.choose')} onClose={props.onClose}>
+        <Loaded source={kit}>{() => null}</Loaded>
+      </Sheet>
+    );
+  }
+  const options = kit.data.vans.map(({id, label, plate, status}) => ({
+    value: id,
+    label,
+    detail: [plate, status !== 'active' && t(`fleet:statuses.${status}`)]
+      .filter(Boolean)
+      .join(' · '),
+  }));
+  return <PickerSheet {...props} label={t('van.choose')} options={options} />;
+};
+
+export default VanPicker;
