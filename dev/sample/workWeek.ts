@@ -58,6 +58,7 @@ export async function seedWorkWeek(team: SampleTeam): Promise<Sample> {
             memberId: driverAt(offset, index),
             date: addDays(today, offset),
             start: addMinutes(departureOf(index), -20),
+            end: addMinutes(departureOf(index), 7 * 60 + 40),
             kind: index < ROUTES_A_DAY ? 'route' : 'standby',
             status: offset < 0 ? 'completed' : 'scheduled',
           }),

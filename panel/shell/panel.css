@@ -23,6 +23,13 @@ body {
   background: var(--pageMuted);
 }
 
+.mantine-Input-wrapper[data-variant='default']:not([data-error]) {
+  --input-bd: var(--outline);
+}
+:is(.mantine-Radio-radio, .mantine-Checkbox-input):not(:checked, :disabled) {
+  border-color: var(--outline);
+}
+
 .skip-link {
   position: fixed;
   top: 8px;

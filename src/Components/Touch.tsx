@@ -17,11 +17,18 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /** Anything that can be tapped: a thumb-sized button that shows the press. */
-const Touch = ({onPress, haptic = 'tap', style, disabled, ...rest}: TouchProps): ReactNode => {
+const Touch = ({
+  onPress,
+  haptic = 'tap',
+  role = 'button',
+  style,
+  disabled,
+  ...rest
+}: TouchProps): ReactNode => {
   const vibrate = useHaptics();
   return (
     <Pressable
-      role="button"
+      role={role}
       {...rest}
       disabled={disabled}
       onPress={() => {

@@ -61,10 +61,10 @@ export function createServices({
     data.listenAs(liveUid(state));
   }
 
-  function followConnection(online: boolean): void {
-    if (!online) return;
+  function followConnection(worthTrying: boolean): void {
+    if (!worthTrying) return;
     firebase.restartStreams().catch(report);
-    data.retryFailed();
+    data.catchUp();
   }
 
   return {
@@ -83,7 +83,7 @@ export function createServices({
       );
       const stops = [
         session.state.subscribe(followSession),
-        connection.online.subscribe(followConnection),
+        connection.worthTrying.subscribe(followConnection),
         session.start(),
         connection.start(network),
       ];

@@ -31,7 +31,9 @@ export function useMyWork(): Loadable<MyWork> {
       : null,
   );
   const ownRoutes = useList(
-    can('readOwn', 'dispatch') ? {collection: routes, where, savedAs: 'myRoutes'} : null,
+    can('readOwn', 'dispatch')
+      ? {collection: routes, where, savedAs: 'myRoutes', urgent: true}
+      : null,
   );
   const date = workDayOf(ownShifts.data ?? [], today, now, org.timezone);
 

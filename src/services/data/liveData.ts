@@ -6,7 +6,7 @@
 import {QueryClient} from '@tanstack/react-query';
 import {MINUTE} from '../../../domain/core/time';
 import {isDenial} from '../firebase/errors';
-import {applyChanges, changesSince, type Result} from './changes';
+import {applyChanges, changesSince, type Result, type Snapshot} from './changes';
 import type {Source} from './firestoreSource';
 import {
   cacheKeyOf,
@@ -33,6 +33,7 @@ interface Watch {
   watchers: number;
   restored: boolean;
   stop?: () => void;
+  fetchAhead?: () => void;
   linger?: ReturnType<typeof setTimeout>;
 }
 
@@ -85,6 +86,12 @@ export class LiveData {
     for (const [key, watch] of this.watches) this.listen(key, watch);
   }
 
+  /** For when signal returns. */
+  catchUp(): void {
+    for (const watch of this.watches.values()) watch.fetchAhead?.();
+    this.retryFailed();
+  }
+
   /** Ends these queries and drops their results from memory. What is on disk stays. */
   release(unwanted: (key: string) => boolean): void {
     for (const [key, watch] of this.watches) if (unwanted(key)) this.close(key, watch);
@@ -123,7 +130,7 @@ export class LiveData {
 
   private stopListening(watch: Watch): void {
     watch.stop?.();
-    watch.stop = undefined;
+    watch.stop = watch.fetchAhead = undefined;
   }
 
   private listen(key: string, watch: Watch): void {
@@ -133,18 +140,31 @@ export class LiveData {
     const held = this.entry(key)?.result;
     const base = held?.mark?.query === describeQuery(query) ? held : {records: []};
 
-    watch.stop = this.source.listen(
-      scope.orgId,
-      query.byChange ? changesSince(base, query) : query,
-      snapshot => {
-        const result = query.byChange
-          ? applyChanges(base, query, snapshot)
-          : {records: snapshot.records};
-        this.publish(key, {result});
-        this.saved.write(key, result);
-      },
-      error => this.fail(key, watch, error),
+    const asked = query.byChange ? changesSince(base, query) : query;
+    let answers = 0;
+    const accept = (snapshot: Snapshot): void => {
+      answers += 1;
+      const result = query.byChange
+        ? applyChanges(base, query, snapshot)
+        : {records: snapshot.records};
+      this.publish(key, {result});
+      this.saved.write(key, result);
+    };
+    const stop = this.source.listen(scope.orgId, asked, accept, error =>
+      this.fail(key, watch, error),
     );
+    watch.stop = stop;
+    if (!query.urgent) return;
+
+    watch.fetchAhead = () => {
+      const answersBefore = answers;
+      this.source.fetch(scope.orgId, asked).then(
+        snapshot => answers === answersBefore && watch.stop === stop && accept(snapshot),
+        // The listener meets the same failure, and deals with it.
+        () => undefined,
+      );
+    };
+    watch.fetchAhead();
   }
 
   private fail(key: string, watch: Watch, error: unknown): void {

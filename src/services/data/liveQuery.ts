@@ -25,6 +25,8 @@ export interface LiveQuery<T, Field = keyof T & string> extends Query<T, Field> 
    * change, and be ordered by a server time, newest first, then by numbers.
    */
   byChange?: boolean;
+  /** Also read it once directly, in one round trip where a new listener takes four. It costs double. */
+  urgent?: boolean;
 }
 
 export type AnyQuery = LiveQuery<StoredRecord, string>;

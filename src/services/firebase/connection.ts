@@ -26,15 +26,23 @@ export async function answers(origin: string): Promise<boolean> {
 /** "Offline" means that our server doesn't answer: a phone shows bars on a link that is dead. */
 export class Connection {
   readonly online = new Observable(true);
+  /** True a round trip sooner than `online`: from when the phone hints that signal is back. */
+  readonly worthTrying = new Observable(true);
   private timer: ReturnType<typeof setTimeout> | undefined;
   private running = false;
-  private answered = 0;
+  private asked = 0;
+  /** Probes before this one have been overtaken by an answer or a hint. */
+  private current = 0;
 
   constructor(private readonly probe: () => Promise<boolean>) {}
 
   start(network: Network): () => void {
     this.running = true;
-    const unsubscribe = network.onChange(() => void this.check());
+    const unsubscribe = network.onChange(() => {
+      void this.check();
+      this.current = this.asked;
+      this.worthTrying.set(true);
+    });
     void this.check();
     return () => {
       this.running = false;
@@ -46,15 +54,17 @@ export class Connection {
   async check(): Promise<boolean> {
     // Probes overlap, so that one hanging on a dead link doesn't delay the next.
     this.scheduleNext();
-    const answeredBefore = this.answered;
+    const turn = (this.asked += 1);
     const reached = await this.probe();
-    if (reached) this.answered += 1;
-    const online = this.answered > answeredBefore;
-    if (online !== this.online.get() && (reached || !online)) {
-      this.online.set(online);
-      this.scheduleNext();
-    }
-    return online;
+    const changed = reached !== this.online.get();
+    if (!reached && turn < this.current) return this.online.get();
+    // What a hint started before the link was really back is hanging, and must start again.
+    if (changed && turn > this.current) this.worthTrying.set(false);
+    if (reached) this.current = this.asked + 1;
+    this.online.set(reached);
+    this.worthTrying.set(reached);
+    if (changed) this.scheduleNext();
+    return reached;
   }
 
   private scheduleNext(): void {

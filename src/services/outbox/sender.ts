@@ -22,7 +22,7 @@ export interface SenderParts {
   transport: Transport;
   media: MediaStore | undefined;
   localFiles: LocalFiles;
-  connection: Pick<Connection, 'online' | 'check'>;
+  connection: Pick<Connection, 'worthTrying' | 'check'>;
   report(error: unknown): void;
 }
 
@@ -51,7 +51,7 @@ export class Sender {
     const {outbox, connection, report} = this.parts;
     const stops = [
       outbox.items.subscribe(() => void Promise.resolve().then(() => this.pump())),
-      connection.online.subscribe(() => this.startAfresh()),
+      connection.worthTrying.subscribe(() => this.startAfresh()),
     ];
     outbox.load().catch(report);
     return () => {
@@ -77,7 +77,7 @@ export class Sender {
   private pump(): void {
     const {outbox, connection, media} = this.parts;
     const {stint} = this;
-    if (!connection.online.get() || stint.committing) return;
+    if (!connection.worthTrying.get() || stint.committing) return;
     const own = outbox.items.get().filter(item => item.uid === this.uid);
     const resting = (item: Item): boolean => this.resting.has(item.id);
     const batch = nextBatch(own, {resting, suspect: item => this.suspects.has(item.id)});

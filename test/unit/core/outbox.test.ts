@@ -23,7 +23,7 @@ function openApp({storage = createMemoryStore(), withMedia = true} = {}) {
     confirmFile: jest.fn(async () => undefined),
   };
   const media = {put: jest.fn(async id => `remote/${id}`)};
-  const connection = {online, check: async () => online.get()};
+  const connection = {worthTrying: online, check: async () => online.get()};
   const sender = new Sender({
     outbox,
     transport,
