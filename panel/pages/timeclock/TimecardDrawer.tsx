@@ -1,0 +1,70 @@
+import {Alert, Button, Drawer, Group, Stack, Text} from '@mantine/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {groupBy} from '../../../domain/core/lists';
+import {useCompany} from '../../../src/context/CompanyContext';
+import {useEntryText} from '../../../src/hooks/timeclock/useEntryText';
+import {useFormat} from '../../../src/hooks/useFormat';
+import DayCard from './DayCard';
+import TaskModal, {type Task} from './TaskModal';
+import {useApprove} from './useApprove';
+import type {WeekRow} from './useWeekRows';
+
+const TimecardDrawer = ({row, onClose}: {row: WeekRow; onClose(): void}): ReactNode => {
+  const {t} = useTranslation('timeclock');
+  const format = useFormat();
+  const {hours} = useEntryText();
+  const decides = useCompany().can('writeAll', 'timecards');
+  const approve = useApprove();
+  const [task, setTask] = useState<Task>();
+  const {approval} = row;
+
+  return (
+    <Drawer
+      opened
+      size={620}
+      title={row.name}
+      closeOnEscape={!task && !approve.busy}
+      onClose={onClose}>
+      <Stack>
+        <Group justify="space-between">
+          <div>
+            <Text size="sm" c="dimmed">
+              {t('week.of', {date: format.day(row.weekStart, 'withYear')})}
+            </Text>
+            <Text fz={24} fw={800}>
+              {hours(row.worked)}
+            </Text>
+          </div>
+          {decides && approval && (
+            <Button variant="default" onClick={() => setTask({name: 'reopen'})}>
+              {t('reopen.title')}
+            </Button>
+          )}
+          {decides && row.ready && (
+            <Button loading={approve.busy} onClick={() => approve.run([row])}>
+              {t('approve.one')}
+            </Button>
+          )}
+        </Group>
+        {approval && (
+          <Alert color="success" role="note" py="xs">
+            {t('approvedBy', {name: approval.byName, moment: format.moment(approval.at)})}
+          </Alert>
+        )}
+        {[...groupBy(row.entries, entry => entry.date)].map(([date, entries]) => (
+          <DayCard
+            key={date}
+            date={date}
+            entries={entries}
+            row={row}
+            onTask={decides ? setTask : undefined}
+          />
+        ))}
+      </Stack>
+      {task && <TaskModal task={task} card={row} onClose={() => setTask(undefined)} />}
+    </Drawer>
+  );
+};
+
+export default TimecardDrawer;

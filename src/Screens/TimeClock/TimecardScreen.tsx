@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {members} from '../../../domain/access/records';
+import {Denied, Screen, Text} from '../../Components';
+import {useCompany} from '../../context/CompanyContext';
+import {useRecord} from '../../hooks/data/useRecord';
+import type {ScreenProps} from '../../Navigations/area';
+import WeekHours from './components/WeekHours';
+
+/** Where a manager's notice about someone's hours leads. */
+const TimecardScreen = ({route: {params}}: ScreenProps<'Timecard'>): ReactNode => {
+  const {t} = useTranslation('timeclock');
+  const {can} = useCompany();
+  const member = useRecord(members, params.memberId).data;
+  return (
+    <Screen title={member?.displayName ?? t('titles.timecards')}>
+      {can('readAll', 'timecards') ? (
+        <>
+          <WeekHours {...params} />
+          <Text variant="secondary" center>
+            {t('hours.correctInPanel')}
+          </Text>
+        </>
+      ) : (
+        <Denied />
+      )}
+    </Screen>
+  );
+};
+
+export default TimecardScreen;
