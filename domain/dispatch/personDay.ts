@@ -69,3 +69,12 @@ export function dutyOf(person: PersonDay): Duty {
   if (person.routes.length > 0) return 'onRoute';
   return person.isHelper ? 'helping' : (workingShiftOf(person)?.kind ?? 'off');
 }
+
+export const ROSTER_GROUPS = ['working', 'free', 'out'] as const;
+export type RosterGroup = (typeof ROSTER_GROUPS)[number];
+
+export function rosterGroupOf(person: PersonDay): RosterGroup {
+  if (absenceOf(person)) return 'out';
+  if (dutyOf(person) !== 'off') return 'working';
+  return person.availability === 'unavailable' ? 'out' : 'free';
+}

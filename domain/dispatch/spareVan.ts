@@ -62,3 +62,7 @@ export const spareVanFor = (
   dayRoutes: readonly Route[],
   vans: readonly Vehicle[],
 ): Vehicle | null => spareVans(dayRoutes, vans, [route]).get(route.id) ?? null;
+
+/** A day that is over keeps the vans it went out with, whatever has become of them since. */
+export const routesOpenToSpares = (dayRoutes: readonly Route[], dayIsOver: boolean): Route[] =>
+  dayRoutes.filter(route => !dayIsOver || route.vehicleId === null);

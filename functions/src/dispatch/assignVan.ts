@@ -2,12 +2,12 @@ import {Refusal} from '../../../domain/core/refusal';
 import {assignSpareVans, assignVan} from '../../../domain/dispatch/callables';
 import {byHand} from '../../../domain/dispatch/routeDetails';
 import {routes, type Route} from '../../../domain/dispatch/routes';
-import {isRoadworthy, spareVans} from '../../../domain/dispatch/spareVan';
+import {isRoadworthy, routesOpenToSpares, spareVans} from '../../../domain/dispatch/spareVan';
 import {vehicles, type Vehicle} from '../../../domain/fleet/vehicles';
 import {handle} from '../core/handlers';
 import {routeAsSeen, swapPartner} from './booking';
 import {routesBooking} from './lookups';
-import {tellDriver, type DispatchCall} from './tell';
+import {isDayOver, tellDriver, type DispatchCall} from './tell';
 
 function giveVan(call: DispatchCall, route: Route, van: Vehicle | null): Promise<void> {
   const {id, code, date, memberId} = route;
@@ -47,8 +47,10 @@ export const assignSpareVansHandler = handle(assignSpareVans, async call => {
     change.list({collection: vehicles}),
   ]);
   const sound = new Set(vans.filter(isRoadworthy).map(van => van.id));
-  const wanting = dayRoutes.filter(route => !sound.has(route.vehicleId ?? ''));
-  const spares = spareVans(dayRoutes, vans);
+  const wanting = routesOpenToSpares(dayRoutes, await isDayOver(call, input.date)).filter(
+    route => !sound.has(route.vehicleId ?? ''),
+  );
+  const spares = spareVans(dayRoutes, vans, wanting);
   await Promise.all(
     wanting.map(route => {
       const spare = spares.get(route.id);

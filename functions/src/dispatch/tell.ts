@@ -11,7 +11,7 @@ export type DispatchCall = CompanyCall<unknown> & {change: Change};
 type DatedParams = Notice['params'] & {date: string};
 
 /** Yesterday goes on for as long as its last shift to start runs past midnight. */
-async function isDayOver(
+export async function isDayOver(
   {change, today, server, org}: DispatchCall,
   date: string,
 ): Promise<boolean> {

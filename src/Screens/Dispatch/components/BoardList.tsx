@@ -1,0 +1,149 @@
+import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Avatar,
+  Chips,
+  EmptyState,
+  Group,
+  IconButton,
+  List,
+  Pill,
+  Row,
+  SearchField,
+  Section,
+  Stack,
+  Text,
+} from '../../../Components';
+import {useCompany} from '../../../context/CompanyContext';
+import type {Day} from '../../../hooks/dispatch/useDay';
+import {useFormat} from '../../../hooks/useFormat';
+import {useNavigate} from '../../../Navigations/useNavigate';
+import {BOARD_VIEWS, boardRows, type BoardRow, type BoardView} from '../boardRows';
+import {useCallOuts} from '../hooks/useCallOuts';
+import BoardSummary from './BoardSummary';
+import CallOutCard from './CallOutCard';
+import CallOutSheet from './CallOutSheet';
+import RouteCard from './RouteCard';
+import WaveHeading from './WaveHeading';
+
+const BoardList = ({day}: {day: Day}): ReactNode => {
+  const {t} = useTranslation(['dispatch', 'common']);
+  const {can} = useCompany();
+  const format = useFormat();
+  const navigate = useNavigate();
+  const callOuts = useCallOuts(day);
+  const [view, setView] = useState<BoardView>('all');
+  const [search, setSearch] = useState<string | null>(null);
+  const [coveringId, setCoveringId] = useState<string>();
+  const sought = useDeferredValue(search);
+  const rows = useMemo(
+    () => boardRows(day, callOuts, sought === null ? view : 'all', sought ?? ''),
+    [day, callOuts, view, sought],
+  );
+
+  function renderRow(row: BoardRow): ReactNode {
+    switch (row.kind) {
+      case 'section':
+        return (
+          <Section
+            title={t(`sections.${row.name}`)}
+            aside={
+              <Text variant="label" color="secondary">
+                {row.count}
+              </Text>
+            }
+          />
+        );
+      case 'wave':
+        return <WaveHeading date={day.date} wave={row.wave} />;
+      case 'route':
+        return <RouteCard day={day} status={row.status} />;
+      case 'callOut':
+        return (
+          <CallOutCard
+            callOut={row.callOut}
+            onCover={() => setCoveringId(row.callOut.shift.memberId)}
+          />
+        );
+      case 'shift': {
+        const {memberId, start, end, clockedInAt} = row.shift;
+        return (
+          <Group>
+            <Row
+              leading={<Avatar name={day.nameOf(memberId)} />}
+              title={day.nameOf(memberId)}
+              subtitle={`${format.clock(start)} – ${format.clock(end)}`}
+              trailing={
+                clockedInAt !== null && <Pill label={t('checks.clockedIn.done')} tone="success" />
+              }
+            />
+          </Group>
+        );
+      }
+    }
+  }
+
+  const add = {
+    label: t('titles.addRoute'),
+    onPress: () => navigate.to('RouteForm', {date: day.date}),
+  };
+  const nothing = sought ? 'search' : sought === null ? view : 'all';
+  return (
+    <>
+      <List
+        items={rows}
+        kindOf={row => row.kind}
+        renderItem={(row, index) => (
+          <Stack
+            style={index > 0 && (row.kind === 'section' || row.kind === 'wave') && styles.heading}>
+            {renderRow(row)}
+          </Stack>
+        )}
+        header={
+          <Stack>
+            <BoardSummary day={day} />
+            <Stack row gap={4}>
+              <Stack grow>
+                {search === null ? (
+                  <Chips<BoardView>
+                    label={t('views.label')}
+                    options={BOARD_VIEWS.map(value => ({value, label: t(`views.${value}`)}))}
+                    value={view}
+                    onChange={setView}
+                  />
+                ) : (
+                  <SearchField label={t('searchRoutes')} value={search} onChange={setSearch} />
+                )}
+              </Stack>
+              <IconButton
+                icon={search === null ? 'search-outline' : 'close'}
+                label={t(search === null ? 'common:search' : 'common:close')}
+                onPress={() => setSearch(search === null ? '' : null)}
+              />
+            </Stack>
+          </Stack>
+        }
+        empty={
+          <EmptyState
+            icon={nothing === 'notReady' ? 'checkmark-done-outline' : 'map-outline'}
+            title={t(`empty.${nothing}.title`)}
+            message={t(`empty.${nothing}.message`)}
+            action={
+              (nothing === 'all' || nothing === 'extras') && can('writeAll', 'dispatch')
+                ? add
+                : undefined
+            }
+          />
+        }
+      />
+      {coveringId !== undefined && (
+        <CallOutSheet day={day} memberId={coveringId} onClose={() => setCoveringId(undefined)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({heading: {paddingTop: 10}});
+
+export default BoardList;

@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {readyCount} from '../../../../domain/dispatch/board';
+import {needsDriver} from '../../../../domain/dispatch/readiness';
+import {timeOffRequests} from '../../../../domain/schedule/timeOff';
+import {Button, Stack, StatTile} from '../../../Components';
+import {useCompany} from '../../../context/CompanyContext';
+import {useList} from '../../../hooks/data/useList';
+import {useSpareVans} from '../../../hooks/dispatch/useBooking';
+import type {Day} from '../../../hooks/dispatch/useDay';
+import {useNavigate} from '../../../Navigations/useNavigate';
+
+const MOST_COUNTED = 9;
+
+const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode => {
+  const {t} = useTranslation('dispatch');
+  const {can, today} = useCompany();
+  const navigate = useNavigate();
+  const giveVans = useSpareVans(date);
+  const approves = can('readAll', 'timeOff');
+  const waiting =
+    useList(
+      approves
+        ? {
+            collection: timeOffRequests,
+            where: [['status', '==', 'pending']],
+            limit: MOST_COUNTED + 1,
+          }
+        : null,
+    ).data?.length ?? 0;
+  const open = statuses.filter(needsDriver).length;
+  const calledOut = shifts.filter(shift => shift.status === 'called_out').length;
+  const spares = statuses.filter(status => status.spare).length;
+  return (
+    <Stack>
+      <Stack row align="stretch">
+        <StatTile label={t('counts.routes')} value={statuses.length} />
+        <StatTile
+          label={t(date === today ? 'counts.ready' : 'counts.staffed')}
+          value={readyCount(statuses)}
+          tone="success"
+        />
+        <StatTile label={t('counts.open')} value={open} tone={open > 0 ? 'caution' : undefined} />
+        <StatTile
+          label={t('sections.callOuts')}
+          value={calledOut}
+          tone={calledOut > 0 ? 'danger' : undefined}
+        />
+      </Stack>
+      <Stack row align="stretch">
+        <Button
+          look="tinted"
+          compact
+          grow={2}
+          icon="people-outline"
+          label={t('titles.roster')}
+          onPress={() => navigate.to('Roster', {date})}
+        />
+        {approves && (
+          <Button
+            look="tinted"
+            compact
+            grow={3}
+            icon="checkmark-done-outline"
+            label={
+              waiting > 0
+                ? t('approvalsWaiting', {
+                    waiting: waiting > MOST_COUNTED ? `${MOST_COUNTED}+` : waiting,
+                  })
+                : t('approvals')
+            }
+            onPress={() => navigate.to('Approvals')}
+          />
+        )}
+      </Stack>
+      {spares > 1 && can('writeAll', 'dispatch') && (
+        <Button
+          look="outline"
+          compact
+          icon="bus-outline"
+          label={t('spares.giveAll', {count: spares})}
+          busy={giveVans.busy}
+          onPress={giveVans.run}
+        />
+      )}
+    </Stack>
+  );
+};
+
+export default BoardSummary;

@@ -1,0 +1,80 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {callOut} from '../../../../domain/dispatch/callables';
+import {CALL_OUT_REASONS} from '../../../../domain/dispatch/callOuts';
+import {Banner, Button, Chips, Field, FormText, FormValue} from '../../../Components';
+import {useCompany} from '../../../context/CompanyContext';
+import {useCall} from '../../../hooks/data/useCall';
+import {useAction} from '../../../hooks/useAction';
+import {useFormat} from '../../../hooks/useFormat';
+import {useOnline} from '../../../hooks/useOnline';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
+import CallDispatchButton from './CallDispatchButton';
+
+interface Props {
+  memberId: string;
+  /** The shifts to choose from. With several, none is assumed. */
+  dates: string[];
+  onSent?(): void;
+}
+
+const CallOutForm = ({memberId, dates, onSent}: Props): ReactNode => {
+  const {t} = useTranslation(['dispatch', 'common']);
+  const {me, today} = useCompany();
+  const format = useFormat();
+  const online = useOnline();
+  const call = useCall();
+  const own = memberId === me.id;
+  const {control, handleSubmit} = useSchemaForm(callOut.input, {
+    memberId,
+    date: dates.length === 1 ? dates[0] : undefined,
+    note: '',
+  });
+  const submit = handleSubmit(async values => {
+    await call(callOut, values);
+    onSent?.();
+  });
+  const send = useAction(() => submit(), {inline: true});
+  const days = dates.map(value => ({
+    value,
+    label: value === today ? t('common:today') : format.day(value),
+  }));
+  const reasons = CALL_OUT_REASONS.filter(reason => !own || reason !== 'noShow').map(value => ({
+    value,
+    label: t(`reasons.${value}`),
+  }));
+
+  return (
+    <>
+      {(
+        [
+          ['date', days],
+          ['reason', reasons],
+        ] as const
+      ).map(([name, options]) => (
+        <FormValue key={name} control={control} name={name}>
+          {({error, ...bound}) => (
+            <Field label={t(`callOut.${name}`)} error={error}>
+              <Chips<string> wrap label={t(`callOut.${name}`)} options={options} {...bound} />
+            </Field>
+          )}
+        </FormValue>
+      ))}
+      <FormText control={control} name="note" label={t('callOut.note')} />
+      {send.error ? (
+        <Banner tone="danger" message={t('callOut.notSent')} detail={send.error} />
+      ) : (
+        !online && <Banner tone="caution" message={t('callOut.needsSignal')} />
+      )}
+      {own && (!online || send.error !== undefined) && <CallDispatchButton />}
+      <Button
+        look="danger"
+        label={t(own ? 'callOut.send' : 'callOut.log')}
+        busy={send.busy}
+        onPress={send.run}
+      />
+    </>
+  );
+};
+
+export default CallOutForm;

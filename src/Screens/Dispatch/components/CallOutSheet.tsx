@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner, Sheet} from '../../../Components';
+import type {Day} from '../../../hooks/dispatch/useDay';
+import CallOutForm from './CallOutForm';
+import Candidates from './Candidates';
+
+interface Props {
+  day: Day;
+  memberId: string;
+  onClose(): void;
+}
+
+/** Follows the live shift from call-out to cover, so it also shows what another dispatcher has done. */
+const CallOutSheet = ({day, memberId, onClose}: Props): ReactNode => {
+  const {t} = useTranslation('dispatch');
+  const shift = day.shifts.find(each => each.memberId === memberId);
+  const name = day.nameOf(memberId);
+  const logging = shift?.status === 'scheduled';
+
+  function step(): ReactNode {
+    if (logging) return <CallOutForm memberId={memberId} dates={[day.date]} />;
+    if (shift?.status === 'called_out')
+      return <Candidates day={day} shift={shift} onCovered={onClose} />;
+    return shift?.replacedById ? (
+      <Banner tone="success" message={t('cover.taken', {name: day.nameOf(shift.replacedById)})} />
+    ) : (
+      <Banner tone="neutral" message={t('cover.noLongerOpen')} />
+    );
+  }
+  return (
+    <Sheet
+      title={t(logging ? 'callOut.of' : 'cover.title', {name})}
+      holdsInput={logging}
+      onClose={onClose}>
+      {step()}
+    </Sheet>
+  );
+};
+
+export default CallOutSheet;

@@ -1,0 +1,83 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {compareText} from '../../../../domain/core/text';
+import {addDays} from '../../../../domain/core/time';
+import {isCalledOut, isOver} from '../../../../domain/dispatch/callOuts';
+import {Button, Card, IconTile, Sheet, Stack, Text} from '../../../Components';
+import {useCompany} from '../../../context/CompanyContext';
+import {useFeedback} from '../../../context/FeedbackContext';
+import {useMyWork} from '../../../hooks/data/useMyWork';
+import {useNow} from '../../../hooks/useNow';
+import {useRouteSeen} from '../hooks/useRouteSeen';
+import CallOutForm from './CallOutForm';
+import UndoButton from './UndoButton';
+
+/** On Today: call out of today's or tomorrow's shift, and follow or undo it. */
+const MyCallOut = (): ReactNode => {
+  const {t} = useTranslation('dispatch');
+  const {me, org, today} = useCompany();
+  const {toast} = useFeedback();
+  const now = useNow();
+  const work = useMyWork().data;
+  const [choices, setChoices] = useState<string[]>();
+  useRouteSeen(work && !isCalledOut(work.shift) ? work.routes : []);
+
+  const near = (work?.coming.shifts ?? [])
+    .filter(shift => shift.date <= addDays(today, 1) && !isOver(shift, now, org.timezone))
+    .sort((a, b) => compareText(a.date, b.date));
+  const dates = near.filter(shift => shift.status === 'scheduled').map(shift => shift.date);
+  const close = (): void => setChoices(undefined);
+
+  return (
+    <>
+      {near.filter(isCalledOut).map(shift => (
+        <Card key={shift.id}>
+          <Stack row gap={12}>
+            <IconTile
+              icon={shift.replacedById ? 'checkmark-done' : 'hourglass-outline'}
+              tone={shift.replacedById ? 'success' : 'caution'}
+            />
+            <Stack grow gap={1}>
+              <Text variant="strong">{t('mine.calledOut', {date: shift.date})}</Text>
+              <Text variant="secondary">
+                {t(shift.replacedById ? 'mine.covered' : 'mine.open')}
+              </Text>
+            </Stack>
+          </Stack>
+          {!shift.replacedById && (
+            <Stack row>
+              <UndoButton
+                shift={shift}
+                label={t('mine.undo')}
+                consequence={t('mine.undoMessage', {date: shift.date, start: shift.start})}
+              />
+            </Stack>
+          )}
+        </Card>
+      ))}
+      {dates.length > 0 && (
+        <Button
+          look="quiet"
+          compact
+          icon="medkit-outline"
+          label={t('mine.start')}
+          onPress={() => setChoices(dates)}
+        />
+      )}
+      {choices && (
+        <Sheet title={t('mine.title')} holdsInput onClose={close}>
+          <CallOutForm
+            memberId={me.id}
+            dates={choices}
+            onSent={() => {
+              close();
+              toast(t('mine.sent'));
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+export default MyCallOut;
