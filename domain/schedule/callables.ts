@@ -71,13 +71,12 @@ export const requestTimeOff = defineCallable({
   needs: ['writeOwn', 'timeOff'],
   input: z
     .object({start: day, end: day, reason: optionalText(MAX_TIME_OFF_TEXT)})
-    .refine(({start, end}) => start <= end, {
-      path: ['end'],
-      error: errorKey('schedule:errors.endBeforeStart'),
-    })
-    .refine(span => !span.start || daysIn(span) <= MAX_TIME_OFF_DAYS, {
-      path: ['end'],
-      error: errorKey('schedule:errors.overAYear'),
+    .superRefine((span, context) => {
+      if (![span.start, span.end].every(date => day.safeParse(date).success)) return;
+      const refuse = (message: string): void =>
+        context.addIssue({code: 'custom', path: ['end'], message});
+      if (span.end < span.start) refuse(errorKey('schedule:errors.endBeforeStart'));
+      if (daysIn(span) > MAX_TIME_OFF_DAYS) refuse(errorKey('schedule:errors.overAYear'));
     }),
   output: z.object({id}),
 });

@@ -8,8 +8,9 @@ import {defineCollection, type Filter} from '../core/collection';
 import {clockTime, companyRecord, day, id} from '../core/fields';
 import {groupBy, indexById} from '../core/lists';
 import {addDays} from '../core/time';
+import {isCalledOut, type CallOut} from '../dispatch/callOuts';
 import type {Route} from '../dispatch/routes';
-import {SHIFT_KINDS, shiftIdOf, type Shift} from './shifts';
+import {isWorked, SHIFT_KINDS, shiftIdOf, type Shift} from './shifts';
 import {standingOn, type DaySpan, type TimeOffRequest} from './timeOff';
 
 export const planSchema = z.object({kind: z.enum(SHIFT_KINDS), start: clockTime, end: clockTime});
@@ -48,28 +49,27 @@ export interface ScheduleRecords {
 }
 
 /** All that bears on one person's shift on one date. */
-export interface PersonDay {
+export interface ScheduleDay {
   memberId: string;
   date: string;
   active: boolean;
   shift: Shift | undefined;
   draft: ShiftDraft | undefined;
   timeOff: TimeOffRequest | undefined;
-  /** They stand in for someone who called out. */
-  covering: boolean;
+  /** The called-out shift that they stand in for. */
+  covering: Shift | undefined;
 }
 
-export type DayFinder = (memberId: string, date: string) => PersonDay;
+export type DayFinder = (memberId: string, date: string) => ScheduleDay;
 
 export function indexDays(records: ScheduleRecords): DayFinder {
   const members = indexById(records.members);
   const shifts = indexById(records.shifts);
   const drafts = indexById(records.drafts);
   const timeOff = groupBy(records.timeOff, request => request.memberId);
-  const covers = new Set(
-    records.shifts.flatMap(({replacedById, date}) =>
-      replacedById ? shiftIdOf(replacedById, date) : [],
-    ),
+  const covers = groupBy(
+    records.shifts,
+    ({replacedById, date}) => replacedById && shiftIdOf(replacedById, date),
   );
   return (memberId, date) => {
     const shiftId = shiftIdOf(memberId, date);
@@ -80,24 +80,24 @@ export function indexDays(records: ScheduleRecords): DayFinder {
       shift: shifts.get(shiftId),
       draft: drafts.get(shiftId),
       timeOff: standingOn(timeOff.get(memberId) ?? [], date),
-      covering: covers.has(shiftId),
+      covering: covers.get(shiftId)?.[0],
     };
   };
 }
 
 const planOf = ({kind, start, end}: Shift): Plan => ({kind, start, end});
 
-export const publishedPlan = ({shift}: PersonDay): Plan | null =>
+export const publishedPlan = ({shift}: ScheduleDay): Plan | null =>
   shift && shift.status !== 'unassigned' ? planOf(shift) : null;
 
 export const isSamePlan = (a: Plan | null, b: Plan | null): boolean =>
   a?.kind === b?.kind && a?.start === b?.start && a?.end === b?.end;
 
 /** Why a day is out of the planner's hands, if it is. */
-export function obstacleToPlanning(day: PersonDay): Exclude<Obstacle, 'changed'> | undefined {
+export function obstacleToPlanning(day: ScheduleDay): Exclude<Obstacle, 'changed'> | undefined {
   const {shift} = day;
-  if (shift?.status === 'called_out' || shift?.status === 'replaced') return 'calledOut';
-  if (shift && (shift.clockedInAt !== null || shift.status === 'completed')) return 'worked';
+  if (isCalledOut(shift)) return 'calledOut';
+  if (shift && isWorked(shift)) return 'worked';
   if (day.timeOff?.status === 'approved') return 'onLeave';
   if (day.covering && shift?.status === 'scheduled') return 'covering';
   return day.active ? undefined : 'inactive';
@@ -105,7 +105,7 @@ export function obstacleToPlanning(day: PersonDay): Exclude<Obstacle, 'changed'>
 
 /** Why a day's draft can't be published. `freed` are the routes that it would take from them. */
 export function obstacleToPublishing(
-  day: PersonDay,
+  day: ScheduleDay,
   draft: ShiftDraft,
   freed: readonly Route[] = [],
 ): Obstacle | undefined {
@@ -115,17 +115,21 @@ export function obstacleToPublishing(
   return obstacleToPlanning(day) ?? (overtaken ? 'changed' : undefined);
 }
 
-export const takesOffRoute = (day: PersonDay, {plan}: ShiftDraft): boolean =>
+export const freesRoutes = (day: ScheduleDay, {plan}: ShiftDraft): boolean =>
   plan?.kind !== 'route' && plan?.kind !== publishedPlan(day)?.kind;
 
 /** What the day will hold once the draft is published. */
-export const intendedPlan = (day: PersonDay): Plan | null =>
+export const intendedPlan = (day: ScheduleDay): Plan | null =>
   day.draft && !obstacleToPublishing(day, day.draft) ? day.draft.plan : publishedPlan(day);
 
 /** A copy repeats what was planned, not who called out or covered, and only fills an empty day. */
-export function planToCopy(source: PersonDay, target: PersonDay): Plan | null {
-  if (source.covering || target.draft || publishedPlan(target) || obstacleToPlanning(target))
-    return null;
+export function planToCopy(
+  source: ScheduleDay,
+  target: ScheduleDay,
+  callOuts: ReadonlyMap<string, CallOut>,
+): Plan | null {
+  if (target.draft || publishedPlan(target) || obstacleToPlanning(target)) return null;
+  if (source.covering) return callOuts.get(source.covering.id)?.coverShiftBefore ?? null;
   if (source.draft) return intendedPlan(source);
   return source.shift ? planOf(source.shift) : null;
 }

@@ -50,6 +50,10 @@ export const isWorking = ({status}: Pick<Shift, 'status'>): boolean =>
 export const isYetToStart = ({status, clockedInAt}: Shift): boolean =>
   status === 'scheduled' && clockedInAt === null;
 
+/** Begun or finished. */
+export const isWorked = ({status, clockedInAt}: Shift): boolean =>
+  status === 'completed' || clockedInAt !== null;
+
 /** A shift past midnight belongs to its start date and ends on the next. */
 export const shiftSpan = (
   {date, start, end}: Pick<Shift, 'date' | 'start' | 'end'>,

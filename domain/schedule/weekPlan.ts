@@ -7,7 +7,7 @@ import {
   intendedPlan,
   obstacleToPlanning,
   obstacleToPublishing,
-  type PersonDay,
+  type ScheduleDay,
   type Plan,
   type ScheduleRecords,
 } from './drafts';
@@ -17,7 +17,7 @@ const FULL_WEEK_MINUTES = 40 * 60;
 
 type Clash = 'onLeave' | 'askedOff' | 'unavailable';
 
-export interface PlannedCell extends PersonDay {
+export interface PlannedCell extends ScheduleDay {
   /** The shift as it will stand once the draft is published. */
   plan: Plan | null;
   /** Zero unless they are expected at work. */

@@ -1,5 +1,6 @@
 import {indexById} from '../../../domain/core/lists';
 import {addDays} from '../../../domain/core/time';
+import {callOuts} from '../../../domain/dispatch/callOuts';
 import {copyLastWeek} from '../../../domain/schedule/callables';
 import {datedWithin, planToCopy, shiftDrafts, weekFrom} from '../../../domain/schedule/drafts';
 import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
@@ -23,8 +24,12 @@ export const copyLastWeekHandler = handleInSteps(
     for (const step of stepsByPerson(targets)) {
       drafted += await transact(server, org.id, async change => {
         const dayOf = await readDays(change, [...step, ...step.map(({source}) => source)]);
+        const covered = step.flatMap(
+          ({source}) => dayOf(source.memberId, source.date).covering?.id ?? [],
+        );
+        const absences = indexById(await change.getAll(callOuts, covered));
         const copies = step.flatMap(({source, memberId, date}) => {
-          const plan = planToCopy(dayOf(memberId, source.date), dayOf(memberId, date));
+          const plan = planToCopy(dayOf(memberId, source.date), dayOf(memberId, date), absences);
           return plan ? {id: shiftIdOf(memberId, date), memberId, date, plan} : [];
         });
         for (const copy of copies) change.set(shiftDrafts, copy);

@@ -5,13 +5,13 @@ import {
   indexDays,
   shiftDrafts,
   type DayFinder,
-  type PersonDay,
+  type ScheduleDay,
 } from '../../../domain/schedule/drafts';
 import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {timeOffRequests} from '../../../domain/schedule/timeOff';
 import type {Reader} from '../core/reader';
 
-type Dated = Pick<PersonDay, 'memberId' | 'date'>;
+type Dated = Pick<ScheduleDay, 'memberId' | 'date'>;
 
 /** As many ids as one `in` filter takes. */
 const PEOPLE_PER_STEP = 30;

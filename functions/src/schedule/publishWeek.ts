@@ -1,11 +1,9 @@
-import {groupBy} from '../../../domain/core/lists';
-import {routes} from '../../../domain/dispatch/routes';
 import {publishWeek, type Publication} from '../../../domain/schedule/callables';
 import {
   datedWithin,
+  freesRoutes,
   obstacleToPublishing,
   shiftDrafts,
-  takesOffRoute,
   weekFrom,
   type ShiftDraft,
   type SkippedDay,
@@ -14,6 +12,7 @@ import {newShift, shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import type {Change} from '../core/change';
 import {handleInSteps} from '../core/handlers';
 import {transact, transactOnce} from '../core/transact';
+import {crewOf, routesOf, takeOffRoute} from './crews';
 import {readDays, stepsByPerson} from './personDays';
 
 /** Each draft is read again and used up here, so a retry or a second publisher repeats nothing. */
@@ -25,12 +24,9 @@ async function publishStep(
   const people = [...new Set(listed.map(draft => draft.memberId))];
   const [dayOf, theirRoutes] = await Promise.all([
     readDays(change, listed),
-    change.list({
-      collection: routes,
-      where: [['memberId', 'in', people], ...datedWithin(weekFrom(weekStart))],
-    }),
+    routesOf(change, people, weekFrom(weekStart)),
   ]);
-  const routesByShift = groupBy(theirRoutes, route => shiftIdOf(route.memberId ?? '', route.date));
+  const leaving = new Set<string>();
   const affected: string[] = [];
   const skipped: SkippedDay[] = [];
 
@@ -39,7 +35,9 @@ async function publishStep(
     const {draft} = day;
     if (!draft) continue;
     change.remove(shiftDrafts, id);
-    const freed = takesOffRoute(day, draft) ? (routesByShift.get(id) ?? []) : [];
+    const freed = freesRoutes(day, draft)
+      ? theirRoutes.filter(route => route.date === date && crewOf(route).includes(memberId))
+      : [];
     const obstacle = obstacleToPublishing(day, draft, freed);
     if (obstacle) {
       skipped.push({memberId, date, obstacle});
@@ -47,10 +45,14 @@ async function publishStep(
     }
     if (draft.plan) change.set(shifts, newShift({memberId, date, ...draft.plan}));
     else if (day.shift) change.remove(shifts, id);
-    for (const route of freed) change.update(routes, route.id, {memberId: null});
+    if (freed.length > 0) leaving.add(id);
     affected.push(memberId);
   }
 
+  for (const route of theirRoutes) {
+    const gone = crewOf(route).filter(memberId => leaving.has(shiftIdOf(memberId, route.date)));
+    takeOffRoute(change, route, gone);
+  }
   change.notify({
     to: affected,
     topic: 'schedule',

@@ -13,6 +13,8 @@
   font-size: 11px;
   line-height: 16px;
   text-align: left;
+  /* Keeps a focused cell clear of the sticky day headings. */
+  scroll-margin-top: 120px;
 }
 .cell:enabled {
   cursor: pointer;

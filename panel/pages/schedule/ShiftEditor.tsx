@@ -1,7 +1,7 @@
 import {Modal} from '@mantine/core';
 import {useCallback, useState, type ReactNode} from 'react';
 import {addMinutes} from '../../../domain/core/time';
-import {publishedPlan, type PersonDay, type Plan} from '../../../domain/schedule/drafts';
+import {publishedPlan, type ScheduleDay, type Plan} from '../../../domain/schedule/drafts';
 import {USUAL_SHIFT_MINUTES} from '../../../domain/schedule/shifts';
 import type {PlannedPerson} from '../../../domain/schedule/weekPlan';
 import {requiredContext} from '../../../src/context/requiredContext';
@@ -15,7 +15,8 @@ const FIRST_PLAN: Plan = {
   end: addMinutes(FIRST_START, USUAL_SHIFT_MINUTES),
 };
 
-const [OpenEditorContext, useOpenEditor] = requiredContext<(day: PersonDay) => void>('ShiftEditor');
+const [OpenEditorContext, useOpenEditor] =
+  requiredContext<(day: ScheduleDay) => void>('ShiftEditor');
 export {useOpenEditor};
 
 interface Props {
@@ -26,10 +27,10 @@ interface Props {
 
 const ShiftEditor = ({people, children}: Props): ReactNode => {
   const format = useFormat();
-  const [chosen, setChosen] = useState<PersonDay>();
+  const [chosen, setChosen] = useState<ScheduleDay>();
   const [opened, setOpened] = useState(false);
   const [lastSaved, setLastSaved] = useState<Plan>();
-  const open = useCallback((day: PersonDay) => {
+  const open = useCallback((day: ScheduleDay) => {
     setChosen(day);
     setOpened(true);
   }, []);

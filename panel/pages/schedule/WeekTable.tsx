@@ -85,7 +85,12 @@ const WeekTable = ({people, days}: Omit<WeekPlan, 'changes'>): ReactNode => {
   ];
   return (
     <div onKeyDown={moveFocus}>
-      <DataTable label={t('titles.schedule')} columns={columns} rows={people} />
+      <DataTable
+        label={t('titles.schedule')}
+        columns={columns}
+        rows={people}
+        maxHeight="max(420px, 100vh - 280px)"
+      />
     </div>
   );
 };

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {version} from '../../../package.json';
-import {Card, Group, IconTile, Row, Screen, SearchField, Stack, Text} from '../../Components';
+import {Card, Group, Icon, Row, Screen, SearchField, Stack, Text} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useNavigate} from '../../Navigations/useNavigate';
 import Answers from './components/Answers';
@@ -25,7 +25,7 @@ const HelpScreen = (): ReactNode => {
             </Text>
             <Text color="secondary">{t('hero.detail')}</Text>
           </Stack>
-          <IconTile icon="help-buoy" size={80} />
+          <Icon name="help-buoy" size={56} color="accent" />
         </Stack>
         <ReachDispatch />
       </Card>

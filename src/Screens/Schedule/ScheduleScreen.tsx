@@ -38,6 +38,7 @@ const ScheduleScreen = ({route: {params}}: ScreenProps<'Schedule'>): ReactNode =
         )
       }
       footer={
+        view !== 'availability' &&
         can('writeOwn', 'timeOff') && (
           <Button label={t('titles.request')} onPress={() => navigate.to('RequestTimeOff')} />
         )

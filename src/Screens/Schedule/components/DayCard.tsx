@@ -33,6 +33,7 @@ const DayCard = ({day: {date, shift, routes, timeOff}}: {day: MyDay}): ReactNode
   const {org, today} = useCompany();
   const format = useFormat();
   const spans = useSpanFormat();
+  const onLeave = timeOff?.status === 'approved';
   return (
     <Card label={format.day(date, 'long')} outline={date === today ? 'accent' : undefined}>
       <Stack gap={2}>
@@ -43,7 +44,9 @@ const DayCard = ({day: {date, shift, routes, timeOff}}: {day: MyDay}): ReactNode
           </Text>
           {shift && <Progress shift={shift} />}
         </Stack>
-        <Text variant="section">{shift ? spans.hours(shift) : t('noShift')}</Text>
+        <Text variant="section">
+          {shift ? spans.hours(shift) : t(onLeave ? 'day.onLeave' : 'noShift')}
+        </Text>
       </Stack>
       {(shift || timeOff) && (
         <Stack row wrap gap={6}>
@@ -61,7 +64,7 @@ const DayCard = ({day: {date, shift, routes, timeOff}}: {day: MyDay}): ReactNode
             <Pill
               tone={REQUEST_TONES[timeOff.status]}
               icon="airplane-outline"
-              label={t(timeOff.status === 'approved' ? 'day.onLeave' : 'day.askedOff')}
+              label={t(onLeave ? 'day.leaveApproved' : 'day.askedOff')}
             />
           )}
         </Stack>

@@ -17,6 +17,7 @@ const MyRequestCard = ({request}: {request: TimeOffRequest}): ReactNode => {
   const call = useCall();
   const days = useSpanFormat().days(request);
   const {id, status, reason, decisionNote} = request;
+  const shown = status === 'withdrawn' && request.decidedBy ? 'canceled' : status;
   const withdraw = useAction(async () => {
     const sure = await confirm({
       title: t('timeOff.withdrawQuestion'),
@@ -35,7 +36,7 @@ const MyRequestCard = ({request}: {request: TimeOffRequest}): ReactNode => {
           <Text variant="label" color="secondary">
             {t('days', {count: daysIn(request)})}
           </Text>
-          <Pill tone={REQUEST_TONES[status]} label={t(`statuses.${status}`)} />
+          <Pill tone={REQUEST_TONES[status]} label={t(`statuses.${shown}`)} />
         </Stack>
         <Text variant="section">{days}</Text>
         {reason ? <Text color="secondary">{reason}</Text> : null}

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isWorking, shiftMinutes} from '../../../../domain/schedule/shifts';
-import {Button, EmptyState, Loaded, Stack, Text} from '../../../Components';
+import {Banner, Button, EmptyState, Loaded, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useFormat} from '../../../hooks/useFormat';
 import {useMyWeek, type MyDay, type MyWeek} from '../hooks/useMyWeek';
@@ -15,6 +15,7 @@ const Agenda = ({days, whole}: MyWeek): ReactNode => {
   const {timezone} = useCompany().org;
   const format = useFormat();
   const booked = days.filter(day => day.shift || day.timeOff);
+  const coming = booked.filter(day => !day.over);
   const earlier = booked.filter(day => day.over);
   const working = days.flatMap(({shift}) => (shift && isWorking(shift) ? shift : []));
   const minutes = working.reduce((sum, shift) => sum + shiftMinutes(shift, timezone), 0);
@@ -29,18 +30,21 @@ const Agenda = ({days, whole}: MyWeek): ReactNode => {
     );
   }
   return (
-    <Stack gap={10}>
+    <>
       {whole && working.length > 0 && (
-        <Text variant="label" color="secondary">
-          {t('week.total', {count: working.length, time: format.duration(minutes)})}
-        </Text>
+        <Banner
+          icon="time-outline"
+          message={t('week.total', {count: working.length, time: format.duration(minutes)})}
+        />
       )}
-      {cardsOf(booked.filter(day => !day.over))}
-      {earlier.length > 0 && earlier.length < booked.length && (
-        <Text variant="overline">{t('week.earlier')}</Text>
+      {coming.length > 0 && <Stack gap={10}>{cardsOf(coming)}</Stack>}
+      {earlier.length > 0 && (
+        <Stack gap={10}>
+          {coming.length > 0 && <Text variant="overline">{t('week.earlier')}</Text>}
+          {cardsOf(earlier)}
+        </Stack>
       )}
-      {cardsOf(earlier)}
-    </Stack>
+    </>
   );
 };
 

@@ -51,9 +51,6 @@ const UsualWeek = ({stated, weekStart, onChange}: Props): ReactNode => {
           <Text variant="secondary">{pattern.join('\n') || t('availability.everyDay')}</Text>
         </Stack>
       </Stack>
-      <Text variant="caption">
-        {t(differs ? 'availability.repeatHint' : 'availability.sameAsUsual')}
-      </Text>
       <Button
         look="accent"
         compact
@@ -61,6 +58,9 @@ const UsualWeek = ({stated, weekStart, onChange}: Props): ReactNode => {
         disabled={!differs}
         onPress={() => onChange(repeatWeekly(stated, weekStart))}
       />
+      <Text variant="caption" center>
+        {t(differs ? 'availability.repeatHint' : 'availability.sameAsUsual')}
+      </Text>
       {pattern.length > 0 && (
         <Button look="link" label={t('availability.stop')} onPress={stopRepeating} />
       )}
