@@ -34,9 +34,7 @@ match /inspections/{id} {
       && inspection.items is list && inspection.items.size() <= 40
       && inspection.damageMarks is list && inspection.damageMarks.size() <= 40
       && inspection.photos.keys().hasOnly(['front', 'left', 'rear', 'right'])
-      && inspection.submittedAt is int
-      && inspection.submittedAt >= 0
-      && inspection.submittedAt < timestamp.date(3000, 1, 1).toMillis();
+      && isInstant(inspection.submittedAt);
   }
 
   allow read: if readsRecord(resource.data, INSPECTIONS());

@@ -4,6 +4,7 @@ import type {ChecklistItem} from './checklist';
 import {
   checkedItemSchema,
   inspectionSchema,
+  isCriticalFailure,
   type DamageMark,
   type InspectionFields,
   type Spot,
@@ -58,7 +59,10 @@ export const markAt = (marks: readonly Spot[], {side, x, y}: Spot): number =>
 export const isDescribed = ({note, photoId}: DamageMark): boolean =>
   note.trim() !== '' || photoId !== null;
 
-/** Null until it has a van and every item has an answer. Photos never hold it back. */
+/**
+ * Null until it has a van and every item has an answer. A critical failure can't wait for the other
+ * answers, and photos never hold an inspection back.
+ */
 export function finishDraft(
   {vehicleId, date, items, damageMarks, photos}: InspectionDraft,
   rest: Pick<InspectionFields, 'phase' | 'vehicleLabel' | 'submittedAt'>,
@@ -66,7 +70,8 @@ export function finishDraft(
   const answered = items.flatMap(({pass, note, ...item}) =>
     pass === null ? [] : {...item, pass, note: pass ? '' : note.trim()},
   );
-  if (!vehicleId || answered.length < items.length) return null;
+  const ready = answered.length === items.length || answered.some(isCriticalFailure);
+  if (!vehicleId || !ready) return null;
   const marks = damageMarks.map(mark => ({...mark, note: mark.note.trim()}));
   return {...rest, vehicleId, date, photos, items: answered, damageMarks: marks};
 }

@@ -2,7 +2,8 @@ import {z} from 'zod';
 import {defineCollection} from '../core/collection';
 import {companyRecord} from '../core/fields';
 import {indexById} from '../core/lists';
-import {compareText} from '../core/text';
+import {Refusal} from '../core/refusal';
+import {compareText, searchable} from '../core/text';
 import {checklistItemSchema, STANDARD_CHECKLIST} from './checklist';
 import {vehicleSchema} from './vehicles';
 
@@ -34,3 +35,12 @@ export const withVans = (
     .filter(van => van.status !== 'retired')
     .map(({id, label, plate, status}) => ({id, label, plate, status}))
     .sort((a, b) => compareText(a.label, b.label));
+
+/** Drivers pick a van by its label, so only a retired van may share one. */
+export function requireOwnLabel(
+  listed: readonly ListedVan[],
+  {id, label, status}: ListedVan,
+): void {
+  const taken = listed.some(van => van.id !== id && searchable(van.label) === searchable(label));
+  if (taken && status !== 'retired') throw new Refusal('fleet:errors.labelTaken', {van: label});
+}

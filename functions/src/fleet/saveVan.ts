@@ -1,6 +1,6 @@
 import {Refusal} from '../../../domain/core/refusal';
-import {searchable} from '../../../domain/core/text';
 import {saveVan} from '../../../domain/fleet/callables';
+import {requireOwnLabel} from '../../../domain/fleet/inspectionKit';
 import {newVehicle, vehicles} from '../../../domain/fleet/vehicles';
 import {handle} from '../core/handlers';
 import {listVans, readKit} from './inspectionKit';
@@ -12,14 +12,12 @@ export const saveVanHandler = handle(saveVan, async ({change, input, actor}) => 
     readKit(change),
     vin ? change.list({collection: vehicles, where: [['vin', '==', vin]], limit: 2}) : [],
   ]);
-  if (kit.vans.some(van => van.id !== vehicleId && searchable(van.label) === searchable(label))) {
-    throw new Refusal('fleet:errors.labelTaken', {van: label});
-  }
   const twin = withVin.find(van => van.id !== vehicleId);
   if (twin) throw new Refusal('fleet:errors.vinTaken', {van: twin.label});
 
   const details = {label, plate, vin: vin || null, type: type || null};
   const van = newVehicle({id: change.newId(), ...known, ...details});
+  requireOwnLabel(kit.vans, van);
   change.set(vehicles, van);
   await listVans(change, [van]);
   change.audit(actor, known ? 'fleet:audit.vanEdited' : 'fleet:audit.vanAdded', {van: label});

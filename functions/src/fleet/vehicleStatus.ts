@@ -2,6 +2,7 @@ import type {Member} from '../../../domain/access/records';
 import {chunksOf, indexById} from '../../../domain/core/lists';
 import {routes} from '../../../domain/dispatch/routes';
 import {changeVanStatus} from '../../../domain/fleet/callables';
+import {requireOwnLabel} from '../../../domain/fleet/inspectionKit';
 import {
   isHeldByPerson,
   statusChanges,
@@ -12,7 +13,7 @@ import {
 import type {Change} from '../core/change';
 import {handle} from '../core/handlers';
 import {staffWho} from '../core/people';
-import {listVans} from './inspectionKit';
+import {listVans, readKit} from './inspectionKit';
 
 interface Decision {
   actor: Pick<Member, 'id' | 'displayName'>;
@@ -98,10 +99,12 @@ export const changeVanStatusHandler = handle(
   changeVanStatus,
   async ({change, input: {vehicleId, status, note}, actor, today}) => {
     const vehicle = await change.require(vehicles, vehicleId);
+    const changed = {...vehicle, status};
+    if (vehicle.status === 'retired') requireOwnLabel((await readKit(change)).vans, changed);
     await setVehicleStatus(change, {actor, today, statusSetBy: 'person'}, [
       {vehicle, status, note},
     ]);
-    await listVans(change, [{...vehicle, status}]);
+    await listVans(change, [changed]);
     change.audit(actor, 'fleet:audit.statusChanged', {
       van: vehicle.label,
       status: `fleet:statuses.${status}`,

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {troubleFirst} from '../../../domain/fleet/vanFilters';
 import type {Vehicle} from '../../../domain/fleet/vehicles';
 import {
   Card,
@@ -45,7 +46,7 @@ const Vans = ({vans}: {vans: Vehicle[]}): ReactNode => {
     return <EmptyState icon="bus-outline" title={t('list.empty')} message={t('list.emptyPhone')} />;
   return (
     <List
-      items={found}
+      items={troubleFirst(found)}
       renderItem={van => <VanCard van={van} />}
       header={
         <>

@@ -4,6 +4,7 @@ import {isRoadworthy} from '../../../domain/dispatch/spareVan';
 import {vehicles, type Vehicle} from '../../../domain/fleet/vehicles';
 import {Chips, Denied, EmptyState, List, Loaded, Screen, Section} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
+import {useMembers} from '../../hooks/data/useDirectory';
 import {useRecord} from '../../hooks/data/useRecord';
 import type {ScreenProps} from '../../Navigations/area';
 import HistoryCard from './components/HistoryCard';
@@ -18,13 +19,16 @@ const Van = ({van}: {van: Vehicle}): ReactNode => {
   const {can} = useCompany();
   const kinds = HISTORIES.filter(kind => kind !== 'inspections' || can('readAll', 'inspections'));
   const [kind, setKind] = useState<History>(kinds[0] ?? 'status');
+  const people = useMembers(can('readOwn', 'members')).byId;
   const {history, flagged} = useVanHistory(van.id, kind);
   return (
     <List
       items={history.data ?? []}
       kindOf={() => kind}
       onEndReached={history.loadMore}
-      renderItem={entry => <HistoryCard entry={entry} flagged={flagged.has(entry.id)} />}
+      renderItem={entry => (
+        <HistoryCard entry={entry} people={people} flagged={flagged.has(entry.id)} />
+      )}
       header={
         <>
           <StatusCard van={van} />

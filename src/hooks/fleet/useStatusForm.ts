@@ -12,7 +12,7 @@ interface StatusForm {
   warning: string | undefined;
 }
 
-/** Starts on the likely change: grounding an active van for its critical defects, or the way back. */
+/** An active van's starts on grounding it. Returning one to service always takes a choice. */
 export function useStatusForm(van: Vehicle): StatusForm {
   const {t} = useTranslation('fleet');
   const nameOf = useItemName();
@@ -23,7 +23,7 @@ export function useStatusForm(van: Vehicle): StatusForm {
   const grounding = van.status === 'active';
   const form = useSchemaForm(changeVanStatus.input, {
     vehicleId: van.id,
-    status: grounding ? 'grounded' : 'active',
+    status: grounding ? 'grounded' : van.status,
     note: grounding && items ? t('status.failed', {items}) : '',
   });
   const chosen = useWatch({control: form.control, name: 'status'});

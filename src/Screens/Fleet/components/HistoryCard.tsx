@@ -1,26 +1,31 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {members} from '../../../../domain/access/records';
+import type {Member} from '../../../../domain/access/records';
 import type {Damage} from '../../../../domain/fleet/damage';
 import type {Inspection} from '../../../../domain/fleet/inspections';
 import type {StatusChange} from '../../../../domain/fleet/vehicles';
 import {Card, Pill, Stack, Text} from '../../../Components';
 import InspectionCard from '../../../Components/van/InspectionCard';
 import {STATUS_TONES} from '../../../Components/van/statusTones';
-import {useRecord} from '../../../hooks/data/useRecord';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNavigate} from '../../../Navigations/useNavigate';
 import type {HistoryEntry} from '../hooks/useVanHistory';
 import DamageCard from './DamageCard';
 import DefectCard from './DefectCard';
 
-const InspectionEntry = ({entry, flagged}: {entry: Inspection; flagged: boolean}): ReactNode => {
+interface Props<Entry> {
+  entry: Entry;
+  people: Map<string, Member>;
+  flagged: boolean;
+}
+
+const InspectionEntry = ({entry, people, flagged}: Props<Inspection>): ReactNode => {
   const {t} = useTranslation('inspection');
   const navigate = useNavigate();
   return (
     <InspectionCard
       inspection={entry}
-      about={useRecord(members, entry.memberId).data?.displayName}
+      about={people.get(entry.memberId)?.displayName}
       onPress={() => navigate.to('InspectionReport', {inspectionId: entry.id})}>
       {flagged && <Pill tone="caution" icon="flag" label={t('flag.pill')} />}
     </InspectionCard>
@@ -47,8 +52,8 @@ const StatusEntry = ({entry}: {entry: StatusChange}): ReactNode => {
   );
 };
 
-const HistoryCard = ({entry, flagged}: {entry: HistoryEntry; flagged: boolean}): ReactNode => {
-  if ('phase' in entry) return <InspectionEntry entry={entry} flagged={flagged} />;
+const HistoryCard = ({entry, ...rest}: Props<HistoryEntry>): ReactNode => {
+  if ('phase' in entry) return <InspectionEntry entry={entry} {...rest} />;
   if ('side' in entry) return <DamageEntry entry={entry} />;
   return 'status' in entry ? <StatusEntry entry={entry} /> : <DefectCard defect={entry} />;
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {finishDraft} from '../../../../domain/fleet/inspectionDraft';
 import {
   inspections,
+  isCriticalFailure,
   photosOf,
   SIDES,
   type InspectionFields,
@@ -68,7 +69,8 @@ const InspectionForm = ({phase, editor, onStartOver, onSubmitted}: Props): React
       confirmLabel: t('submit.anyway'),
       cancelLabel: t('submit.goBack'),
     };
-    if (taken < SIDES.length && !cameraDenied && !(await confirm(question))) return;
+    const photosExpected = !cameraDenied && !fields.items.some(isCriticalFailure);
+    if (photosExpected && taken < SIDES.length && !(await confirm(question))) return;
     await enqueue({collection: inspections, id: draft.id, fields, files: photosOf(fields)});
     vibrate('success');
     onSubmitted({...fields, id: draft.id});
