@@ -32,6 +32,8 @@ export interface Problem {
 export interface Layout<Field extends string = string> {
   headers: Record<Field, readonly string[]>;
   required: readonly NoInfer<Field>[];
+  /** How many of the fields a file must have, where the required ones don't tell the kind. */
+  atLeast?: number;
 }
 
 export const defineLayout = <Field extends string>(layout: Layout<Field>): Layout<Field> => layout;

@@ -2,10 +2,14 @@ import {Refusal} from '../core/refusal';
 import {scoreFileKinds} from '../scores/fileKinds';
 import type {FileKind, Reading, SourceFile} from './fileKind';
 import {MAX_TITLE_ROWS} from './limits';
+import {rosterFile} from './roster/rosterFile';
+import {routesFile} from './routes/routesFile';
+import {scheduleFile} from './schedule/scheduleFile';
 import {columnsIn, missingFields} from './table/headers';
+import {vehiclesFile} from './vehicles/vehiclesFile';
 
 /** In the order that several files are imported: people and vans before what refers to them. */
-export const FILE_KINDS: readonly FileKind[] = [...scoreFileKinds];
+export const FILE_KINDS: readonly FileKind[] = [rosterFile, vehiclesFile, scheduleFile, routesFile, ...scoreFileKinds];
 
 export interface Recognized extends Reading {
   kind: string;

@@ -46,3 +46,11 @@ export const missingFields = <Field extends string>(
   columns: Columns<Field>,
   layout: Layout<Field>,
 ): Field[] => layout.required.filter(field => columns[field] === undefined);
+
+/** Makes a parser of a column of fixed words, from each meaning and the words that have it. */
+export function wordReader<T>(meanings: [T, string[]][]): (text: string) => T | undefined {
+  const byWord = new Map(
+    meanings.flatMap(([meaning, words]) => words.map(word => [headerKey(word), meaning] as const)),
+  );
+  return text => byWord.get(headerKey(text));
+}

@@ -83,6 +83,7 @@ export function tableIn<Field extends string>(
 ): Table<Field> | null {
   for (const row of sheet.rows.slice(0, MAX_TITLE_ROWS)) {
     const columns = columnsIn(row.cells, layout);
+    if (Object.keys(columns).length < (layout.atLeast ?? 0)) continue;
     if (missingFields(columns, layout).length === 0) return tableUnder(sheet, row, columns);
   }
   return null;

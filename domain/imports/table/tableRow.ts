@@ -1,3 +1,4 @@
+import type {z} from 'zod';
 import type {WordingParams} from '../../core/refusal';
 import type {Problem, SheetRow} from '../fileKind';
 import {isMissing, parseNumber, parseTime} from './cells';
@@ -43,6 +44,15 @@ export class TableRow<Field extends string = string> {
 
   date(column: Field | number): string | null {
     return this.parsed(column, 'imports:errors.notDate', findDate);
+  }
+
+  /** Holds a cell to the schema that the same field has in a form. */
+  fitting<T>(
+    column: Field | number,
+    schema: z.ZodType<T>,
+    otherwise: Problem['key'] = 'imports:errors.tooLong',
+  ): T | null {
+    return this.parsed(column, otherwise, text => schema.safeParse(text).data);
   }
 
   parsed<T>(

@@ -1,3 +1,16 @@
 import type {ServerArea} from '../core/area';
+import {importRosterHandler} from './importRoster';
+import {importRoutesHandler} from './importRoutes';
+import {importScheduleHandler} from './importSchedule';
+import {importVehiclesHandler} from './importVehicles';
+import {linkTransporterIdHandler} from './people';
 
-export const importsArea: ServerArea = {};
+export const importsArea: ServerArea = {
+  handlers: [
+    importRosterHandler,
+    importVehiclesHandler,
+    importScheduleHandler,
+    importRoutesHandler,
+    linkTransporterIdHandler,
+  ],
+};

@@ -5,6 +5,7 @@ import {useAction} from '../../../src/hooks/useAction';
 import {Page} from '../../components';
 import DropArea from './components/DropArea';
 import FileCard from './components/FileCard';
+import FileGuide from './components/FileGuide';
 import type {StartImport} from './FileContext';
 import {useDroppedFiles} from './useDroppedFiles';
 
@@ -37,6 +38,7 @@ const ImportPage = (): ReactNode => {
         )
       }>
       <DropArea compact={files.length > 0} busy={opening} onDrop={picked => void add(picked)} />
+      {files.length === 0 && <FileGuide />}
       {files.map(file => (
         <FileCard
           key={file.id}

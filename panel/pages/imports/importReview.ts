@@ -30,6 +30,5 @@ export interface ImportOutcome {
   next?: {label: string; to: string};
 }
 
-export type RunImport = (
-  showProgress: (done: number, total: number) => void,
-) => Promise<ImportOutcome>;
+export type ShowProgress = (done: number, total: number) => void;
+export type RunImport = (showProgress: ShowProgress) => Promise<ImportOutcome>;

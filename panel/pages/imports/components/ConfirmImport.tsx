@@ -9,7 +9,7 @@ interface Props {
   label: string;
   disabled?: boolean;
   run: RunImport;
-  /** Shown beside the button: a last option, or why there is nothing to import. */
+  /** Shown beside the button: a last option, or a word on what will happen. */
   children?: ReactNode;
 }
 
@@ -60,7 +60,7 @@ const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNo
               />
             </>
           ) : (
-            children
+            <Text component="div" fz={13} c="dimmed">{children}</Text>
           )}
         </Stack>
         <Button

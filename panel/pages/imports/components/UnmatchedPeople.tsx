@@ -13,25 +13,28 @@ interface Props {
   named: readonly Named[];
   /** What becomes of their rows meanwhile. */
   detail: string;
+  /** Shows only those who are named like someone who has no Transporter ID yet. */
+  lookAlikesOnly?: boolean;
 }
 
-const UnmatchedPeople = ({named, detail}: Props): ReactNode => {
+const UnmatchedPeople = ({named, detail, lookAlikesOnly = false}: Props): ReactNode => {
   const {t} = useTranslation('imports');
   const {can} = useCompany();
   const {data: people} = usePeople();
   const rows = useMemo(() => {
     if (!people) return [];
     const inFile = new Set<string | null>(named.map(one => one.transporterId));
-    const candidates = people.filter(one => one.active && !inFile.has(one.transporterId));
+    const candidates = people.filter(({active, transporterId}) => active && (lookAlikesOnly ? !transporterId : !inFile.has(transporterId)));
     const suggest = nameSuggester(candidates);
     return unmatchedAmong(named, people)
       .map(one => ({id: one.transporterId, named: one, candidates, suggested: suggest(one.name)}))
+      .filter(row => row.suggested || !lookAlikesOnly)
       .sort((a, b) => Number(!a.suggested) - Number(!b.suggested));
-  }, [named, people]);
+  }, [named, people, lookAlikesOnly]);
 
   if (rows.length === 0) return null;
   return (
-    <Attention title={t('unmatched.title', {count: rows.length})} detail={detail}>
+    <Attention title={t(lookAlikesOnly ? 'unmatched.lookAlikes' : 'unmatched.title', {count: rows.length})} detail={detail}>
       <DataTable
         label={t('unmatched.label')}
         pageSize={5}

@@ -1,0 +1,70 @@
+import {isDeepStrictEqual} from 'node:util';
+import {routes} from '../../../domain/dispatch/routes';
+import {importedValues} from '../../../domain/imports/importedValues';
+import {differIn, isWritten, tallyOf} from '../../../domain/imports/plan';
+import {importRoutes, planRoutes, type RouteEntry} from '../../../domain/imports/routes/routesPlan';
+import {newShift, shifts} from '../../../domain/schedule/shifts';
+import {standingTimeOffQuery} from '../../../domain/schedule/timeOff';
+import type {Change} from '../core/change';
+import {handle} from '../core/handlers';
+import {ensureRouteShift} from '../dispatch/handOver';
+import {tellDriver, type DispatchCall} from '../dispatch/tell';
+import {findPeople} from './people';
+import {rememberImported} from './remember';
+
+const WHERE_AND_WHEN = ['stagingLocation', 'standUpTime', 'departureTime'] as const;
+
+/** A shift that is just as its route made it follows the route to another wave. */
+function keepShiftInStep(change: Change, {before, after, driver}: RouteEntry): void {
+  if (!driver) return;
+  ensureRouteShift(change, driver, after);
+  const [from, to] = [before?.standUpTime, after.standUpTime];
+  if (!driver.shift || !from || !to || from === to) return;
+  const day = {memberId: driver.id, date: after.date};
+  const untouched = newShift({...day, start: from});
+  if (differIn(untouched, driver.shift, ['start', 'end', 'status', 'clockedInAt'])) return;
+  change.set(shifts, newShift({...day, start: to}));
+}
+
+async function saveRoute(call: DispatchCall, {before, after}: RouteEntry): Promise<void> {
+  const {code, date, memberId} = after;
+  const earlierDriver = before?.memberId ?? null;
+  const isHandedOver = memberId !== earlierDriver;
+  const hasMoved = before !== null && differIn(before, after, WHERE_AND_WHEN);
+  call.change.set(routes, isHandedOver || hasMoved ? {...after, seenById: null} : after);
+  // A file of an earlier day only completes the records.
+  if (date < call.today) return;
+  if (isHandedOver) {
+    await tellDriver(call, earlierDriver, 'dispatch:notices.routeTaken', {code, date});
+    await tellDriver(call, memberId, 'dispatch:notices.routeGiven', {code, date});
+  } else if (hasMoved) {
+    await tellDriver(call, memberId, 'dispatch:notices.routeChanged', {code, date});
+  }
+}
+
+// One transaction, so that the board never shows half a day and a call-out is never overwritten.
+export const importRoutesHandler = handle(importRoutes, async call => {
+  const {change, org, actor, input} = call;
+  const {date} = input;
+  const onDate = ['date', '==', date] as const;
+  const [people, dayRoutes, dayShifts, leave, imported] = await Promise.all([
+    findPeople(change, {transporterId: input.rows.flatMap(row => row.transporterIds)}),
+    change.list({collection: routes, where: [onDate]}),
+    change.list({collection: shifts, where: [onDate]}),
+    change.list(standingTimeOffQuery({start: date, end: date})),
+    change.list({collection: importedValues, where: [['kind', '==', 'routes'], onDate]}),
+  ]);
+  const records = {org, people, routes: dayRoutes, shifts: dayShifts, leave, imported};
+  const entries = planRoutes(input, records);
+
+  const standing = entries.filter(({outcome}) => outcome !== 'skipped');
+  for (const entry of standing) {
+    if (!isDeepStrictEqual(entry.before, entry.after)) await saveRoute(call, entry);
+    if (isWritten(entry)) keepShiftInStep(change, entry);
+  }
+  const said = standing.map(({id}) => ({id, date, values: {}}));
+  rememberImported(change, 'routes', imported, said);
+  const tally = tallyOf(entries);
+  if (entries.some(isWritten)) change.audit(actor, 'imports:audit.routesImported', {...tally, date});
+  return tally;
+});
