@@ -11,8 +11,8 @@ export interface Sheet {
   name: string;
   rows: SheetRow[];
   decimalMark: '.' | ',';
-  /** Only delimited text can have rows of uneven width, or stop in the middle of one. */
-  delimited?: {endsMidLine: boolean};
+  /** Its text stops without a line break, as a cut-off download's does. */
+  endsMidLine?: boolean;
 }
 
 export interface SourceFile {

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import writeExcelFile from 'write-excel-file/node';
+import writeExcelFile from 'write-excel-file/universal';
 import {openFile} from '../../domain/imports/file/openFile';
 import {recognize, whyUnrecognized} from '../../domain/imports/recognize';
 
@@ -18,13 +18,14 @@ function typedCell(cell) {
 }
 
 /** Takes tables by sheet name. */
-export const workbookOf = sheets =>
-  writeExcelFile(
-    Object.entries(sheets).map(([sheet, table]) => ({
-      sheet,
-      data: table.map(row => row.map(typedCell)),
-    })),
-  ).toBuffer();
+export async function workbookOf(tables) {
+  const sheets = Object.entries(tables).map(([sheet, table]) => ({
+    sheet,
+    data: table.map(row => row.map(typedCell)),
+  }));
+  const workbook = await writeExcelFile(sheets).toBlob();
+  return Buffer.from(await workbook.arrayBuffer());
+}
 
 const eachCell = (table, change) => table.map(row => row.map(change));
 const withHeader = ([header, ...rows], change) => [header.map(change), ...rows];

@@ -48,6 +48,6 @@ export function readDelimited(bytes: Uint8Array): Sheet {
     name: '',
     rows,
     decimalMark: decimalMarkOf(rows, delimiter === ';' ? ',' : '.'),
-    delimited: {endsMidLine: rows.at(-1)?.line === line},
+    endsMidLine: rows.at(-1)?.line === line,
   };
 }

@@ -17,25 +17,36 @@ export interface Table<Field extends string = string> {
   problems: Problem[];
 }
 
-const TOTALS = /^((grand |sub)?totals?|sum|average)( [a-z]+)?:?$/i;
 /** Tells "Exported: 9/14" or "End of report" from a name or a code that stands alone in its row. */
 const NOTE = /[\d:] | \d| [a-z]+ [a-z]/;
 
-function holdsData({cells}: SheetRow, header: SheetRow): boolean {
-  const [first = '', ...others] = cells.filter(Boolean);
-  const isNote = first.startsWith('# ') || (others.length === 0 && NOTE.test(first));
-  const repeatsHeader = header.cells.every((cell, index) => cell === (cells[index] ?? ''));
-  return !isNote && !repeatsHeader && !TOTALS.test(first);
+const hasWords = (cell: string): boolean => /\p{L}/u.test(cell);
+
+/** "Total Rostered" or "Average" is a label only among numbers: a metric or a tier can read so too. */
+function isTotals(cells: string[]): boolean {
+  const [label = '', ...others] = cells.filter(hasWords);
+  if (/^(grand |sub)?totals?:?$/i.test(label)) return true;
+  return others.length === 0 && /^(totals?|sum|average)\b/i.test(label);
 }
 
-/** Some programs leave off a row's empty last cells, so a short row alone proves nothing. */
-function refuseIfCutOff({delimited, rows}: Sheet, body: SheetRow[], width: number): void {
-  const last = rows.at(-1);
-  if (!delimited || !last || last !== body.at(-1) || last.cells.length >= width) return;
-  const othersAreWhole = body.every(row => row === last || row.cells.length >= width);
-  if (delimited.endsMidLine && othersAreWhole) {
-    throw new Refusal('imports:errors.cutOff', {row: last.line});
+function holdsData({cells}: SheetRow, header: SheetRow): boolean {
+  const [first, ...others] = cells.filter(cell => /[\p{L}\d]/u.test(cell));
+  if (!first || first.startsWith('# ') || (others.length === 0 && NOTE.test(first))) return false;
+  return !isTotals(cells) && header.cells.some((cell, index) => cell !== (cells[index] ?? ''));
+}
+
+/** Some programs leave off every row's empty last cells, so only a lone short row is suspect. */
+function loneShortRow(
+  {endsMidLine, rows}: Sheet,
+  body: SheetRow[],
+  width: number,
+): SheetRow | null {
+  const [short, ...more] = body.filter(row => row.cells.length < width);
+  if (!short || more.length > 0) return null;
+  if (endsMidLine && short === rows.at(-1)) {
+    throw new Refusal('imports:errors.cutOff', {row: short.line});
   }
+  return short;
 }
 
 function refuseIfColumnsDisagree({headers, columns}: Table, body: SheetRow[]): void {
@@ -66,10 +77,11 @@ function tableUnder<Field extends string>(
     problems: [],
   };
   if (body.length > MAX_ROWS) throw new Refusal('imports:errors.tooManyRows', {max: MAX_ROWS});
-  refuseIfCutOff(sheet, body, width);
+  const short = loneShortRow(sheet, body, width);
   refuseIfColumnsDisagree(table as Table, body);
   for (const source of body) {
     const row = new TableRow(table, source);
+    if (source === short) row.report(source.cells.length, 'imports:errors.shortRow');
     if (source.cells.slice(width).some(Boolean)) row.report(null, 'imports:errors.extraCells');
     else table.rows.push(row);
   }
@@ -107,7 +119,7 @@ export function findTable<Field extends string>(
 export function likelyHeaders(file: SourceFile): string[] {
   const worded = file.sheets
     .flatMap(sheet => sheet.rows.slice(0, MAX_TITLE_ROWS))
-    .map(row => [...new Set(row.cells.filter(cell => /\p{L}/u.test(cell)))]);
+    .map(row => [...new Set(row.cells.filter(hasWords))]);
   return worded
     .reduce((best, cells) => (cells.length > best.length ? cells : best), [])
     .map(cell => cell.replace(/\n/g, ' '));

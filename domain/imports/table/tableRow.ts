@@ -52,7 +52,11 @@ export class TableRow<Field extends string = string> {
     schema: z.ZodType<T>,
     otherwise: Problem['key'] = 'imports:errors.tooLong',
   ): T | null {
-    return this.parsed(column, otherwise, text => schema.safeParse(text).data);
+    return this.parsed(column, otherwise, text => {
+      const {data} = schema.safeParse(text);
+      // The server parses the result again, and upper case can be the longer: ß becomes SS.
+      return data && schema.safeParse(data).data;
+    });
   }
 
   parsed<T>(

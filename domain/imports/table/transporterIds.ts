@@ -2,10 +2,10 @@ import {transporterIdSchema} from '../people';
 import {isMissing} from './cells';
 import type {TableRow} from './tableRow';
 
-const ID_SHAPE = /^[A-Z\d][\w-]*$/;
+const ID_SHAPE = /^[A-Z\d][\w-]*$/i;
 
 const parseId = (text: string): string | undefined =>
-  ID_SHAPE.test(text.toUpperCase()) ? transporterIdSchema.safeParse(text).data : undefined;
+  ID_SHAPE.test(text) ? transporterIdSchema.safeParse(text).data : undefined;
 
 /** The one person whom a row is about. */
 export const readTransporterId = <Field extends string>(
