@@ -6,6 +6,7 @@ import {
   type Query as StoredQuery,
   type Transaction,
 } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import {
   collectionPath,
   parseStored,
@@ -76,7 +77,14 @@ export class Reader {
       const stored = snapshot.data();
       if (stored && stored.orgId !== this.orgId) return [];
       this.checked.add(snapshot.ref.path);
-      return parseStored(collection, snapshot.id, stored) ?? [];
+      try {
+        return parseStored(collection, snapshot.id, stored) ?? [];
+      } catch (error) {
+        // The rules can't check every part of what a phone sends, and one bad record mustn't block the rest.
+        if (!stored?.ownerUid) throw error;
+        logger.error('Malformed record', snapshot.ref.path);
+        return [];
+      }
     });
   }
 }

@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {use, type ReactNode} from 'react';
+import {use, type ComponentProps, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER} from '../../constant/measures';
@@ -16,6 +16,7 @@ interface Props {
   footer?: ReactNode;
   /** False when the content is a `List` or fills the screen itself. */
   scroll?: boolean;
+  scrollRef?: ComponentProps<typeof ScrollView>['ref'];
   muted?: boolean;
 }
 
@@ -26,6 +27,7 @@ const Screen = ({
   heading,
   footer,
   scroll = true,
+  scrollRef,
   muted,
 }: Props): ReactNode => {
   const colors = useColors();
@@ -47,6 +49,7 @@ const Screen = ({
       )}
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
