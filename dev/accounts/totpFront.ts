@@ -3,12 +3,16 @@
  * and keeps each factor in the emulator as a phone factor. Everything else passes through.
  */
 import {json, Router} from 'express';
+import type {TOTP} from 'otpauth';
 import {HOUR} from '../../domain/core/time';
 import {PROJECT_ID} from '../project';
 import {originOf} from '../stack/ports';
 import {newFactorNumber, totpFor} from './totp';
 
 const MFA = '/identitytoolkit.googleapis.com/v2/accounts/';
+
+/** The setup keys that are waiting for their first code, by session. */
+export const enrolments = new Map<string, TOTP>();
 
 class AuthFailure extends Error {
   constructor(
@@ -63,6 +67,7 @@ const STEPS: Record<string, (request: MfaRequest) => Promise<unknown>> = {
       {idToken, phoneEnrollmentInfo: {phoneNumber}},
     );
     const totp = totpFor(phoneNumber);
+    enrolments.set(phoneSessionInfo.sessionInfo, totp);
     return {
       totpSessionInfo: {
         ...phoneSessionInfo,
@@ -75,11 +80,9 @@ const STEPS: Record<string, (request: MfaRequest) => Promise<unknown>> = {
     };
   },
   async 'mfaEnrollment:finalize'({idToken, displayName, totpVerificationInfo: info}) {
-    return askMfa('mfaEnrollment:finalize', {
-      idToken,
-      displayName,
-      ...(await phoneProof(info, info.verificationCode)),
-    });
+    const proof = await phoneProof(info, info.verificationCode);
+    enrolments.delete(info.sessionInfo);
+    return askMfa('mfaEnrollment:finalize', {idToken, displayName, ...proof});
   },
   async 'mfaSignIn:finalize'({mfaPendingCredential, mfaEnrollmentId, totpVerificationInfo: info}) {
     const {phoneResponseInfo} = await askMfa<{phoneResponseInfo: PhoneSession}>('mfaSignIn:start', {

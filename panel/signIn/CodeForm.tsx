@@ -1,24 +1,38 @@
-import type {ReactNode} from 'react';
+import {Button, PinInput, Stack, Text} from '@mantine/core';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 import {TOTP_DIGITS} from '../../domain/access/signIn';
-import {useSchemaForm} from '../../src/hooks/useSchemaForm';
-import {Form, FormText} from '../components';
-
-const codeSchema = z.object({code: z.string().trim().length(TOTP_DIGITS)});
+import {useCodeEntry} from '../../src/hooks/account/useCodeEntry';
 
 const CodeForm = ({onCode}: {onCode(code: string): Promise<void>}): ReactNode => {
   const {t} = useTranslation('access');
-  const form = useSchemaForm(codeSchema, {code: ''});
+  const {code, complete, busy, error, type, submit} = useCodeEntry(onCode);
+  const firstBox = useRef<HTMLInputElement>(null);
+  useEffect(() => firstBox.current?.focus({preventScroll: true}), [error]);
   return (
-    <Form form={form} submitLabel={t('twoFactor.verify')} onSubmit={({code}) => onCode(code)}>
-      <FormText
-        control={form.control}
-        name="code"
-        autoComplete="one-time-code"
-        label={t('twoFactor.code')}
+    <Stack>
+      <PinInput
+        ref={firstBox}
+        length={TOTP_DIGITS}
+        type="number"
+        size="lg"
+        gap={8}
+        mx="auto"
+        placeholder=""
+        ariaLabel={t('twoFactor.code')}
+        value={code}
+        onChange={type}
+        error={error !== undefined}
       />
-    </Form>
+      {error && (
+        <Text role="alert" c="danger" size="sm" fw={600} ta="center">
+          {error}
+        </Text>
+      )}
+      <Button size="md" disabled={!complete} loading={busy} onClick={submit}>
+        {t('twoFactor.verify')}
+      </Button>
+    </Stack>
   );
 };
 

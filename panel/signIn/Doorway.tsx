@@ -1,33 +1,52 @@
-import {Center, Paper, Stack, Text, Title} from '@mantine/core';
-import type {ReactNode} from 'react';
+import {Center, Group, Paper, Stack, Text, Title} from '@mantine/core';
+import {useDocumentTitle} from '@mantine/hooks';
+import {createContext, use, type ReactNode} from 'react';
 import mark from '../mark.svg';
 
-/** The frame of every page before the panel itself. */
-const Doorway = ({
-  title,
-  summary,
-  children,
-}: {
+/** The ways out of the current step, shown under its card. */
+export const ExitsContext = createContext<ReactNode>(null);
+
+interface Props {
   title: string;
   summary?: string;
   children?: ReactNode;
-}): ReactNode => (
-  <Center component="main" mih="100vh" p="md">
-    <Paper withBorder radius={24} p="xl" w={440} maw="100%">
-      <Stack>
-        <img src={mark} alt="" width={48} height={48} />
-        <Title order={1} size={24}>
-          {title}
-        </Title>
-        {summary && (
-          <Text c="dimmed" size="sm">
-            {summary}
+}
+
+/** The frame of every page before the panel itself. */
+const Doorway = ({title, summary, children}: Props): ReactNode => {
+  useDocumentTitle(`${title} · Vanward`);
+  return (
+    <Center
+      component="main"
+      mih="100vh"
+      p="md"
+      bg="radial-gradient(circle at 100% 0, var(--divider) 300px, transparent 301px), radial-gradient(circle at 0 100%, var(--divider) 220px, transparent 221px)">
+      <Stack w={460} maw="100%">
+        <Group justify="center" gap="sm">
+          <img src={mark} alt="" width={40} height={40} />
+          <Text fw={800} fz={26} c="brand">
+            Vanward
           </Text>
-        )}
-        {children}
+        </Group>
+        <Paper withBorder radius={24} p="xl">
+          <Stack>
+            <div>
+              <Title order={1} size={24}>
+                {title}
+              </Title>
+              {summary && (
+                <Text c="dimmed" size="sm" mt={4} style={{overflowWrap: 'anywhere'}}>
+                  {summary}
+                </Text>
+              )}
+            </div>
+            {children}
+          </Stack>
+        </Paper>
+        {use(ExitsContext)}
       </Stack>
-    </Paper>
-  </Center>
-);
+    </Center>
+  );
+};
 
 export default Doorway;

@@ -1,72 +1,83 @@
-import {Button} from '@mantine/core';
-import type {ReactNode} from 'react';
+import {useEffect, useEffectEvent, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
 import {CompanyContext} from '../../src/context/CompanyContext';
 import {useServices} from '../../src/context/ServicesContext';
 import {useEntry} from '../../src/hooks/account/useEntry';
+import {useShowError} from '../../src/hooks/useAction';
 import {useObserved} from '../../src/hooks/useObserved';
+import {isMailLink, openMailLink} from '../../src/services/account/mail';
 import type {SignedIn} from '../../src/services/account/session';
-import {answerChallenge} from '../../src/services/account/signIn';
-import {Loaded} from '../components';
+import NotReady from '../components/NotReady';
 import Shell from '../shell/Shell';
 import {useActiveOrgId} from '../shell/usePreferences';
-import CodeForm from './CodeForm';
-import Doorway from './Doorway';
-import EnrolPage from './EnrolPage';
-import SignInPage from './SignInPage';
+import CompanyPicker from './CompanyPicker';
+import Doorway, {ExitsContext} from './Doorway';
+import Exits from './Exits';
+import PromptPage from './PromptPage';
 
 const CompanyGate = ({user}: {user: SignedIn}): ReactNode => {
   const {t} = useTranslation('access');
-  const [orgId, chooseOrg] = useActiveOrgId();
-  const entry = useEntry(user, orgId);
-  switch (entry.step) {
-    case 'wait':
-      return (
-        <Doorway title="Vanward">
-          <Loaded source={entry.source}>{() => null}</Loaded>
+  const [orgId, choose] = useActiveOrgId();
+  const entry = useEntry(user, orgId, choose);
+  const prompt =
+    useObserved(useServices().session.prompt) ?? (entry.step === 'ask' && entry.prompt);
+  const canSwitch = entry.step === 'ask' && entry.canSwitch;
+  return (
+    <ExitsContext value={<Exits onSwitch={canSwitch ? () => choose(null) : undefined} />}>
+      {prompt && <PromptPage prompt={prompt} />}
+      {!prompt && entry.step === 'wait' && (
+        <Doorway title={t('opening')}>
+          <NotReady {...entry.source} />
         </Doorway>
-      );
-    case 'choose':
-      return (
-        <Doorway title={t('picker.title')}>
-          {entry.memberships.map(each => (
-            <Button key={each.orgId} variant="default" onClick={() => chooseOrg(each.orgId)}>
-              {each.orgName}
-            </Button>
-          ))}
-        </Doorway>
-      );
-    case 'enrol':
-      return <EnrolPage uid={user.uid} />;
-    case 'signInAgain':
-      return <SignInPage />;
-    case 'open':
-      return (
-        <CompanyContext value={entry.company}>
-          <Shell key={entry.company.org.id} />
-        </CompanyContext>
-      );
-  }
+      )}
+      {!prompt && entry.step === 'choose' && (
+        <CompanyPicker memberships={entry.memberships} onChoose={choose} />
+      )}
+      {entry.step === 'open' && (
+        <div hidden={prompt !== false}>
+          <CompanyContext value={entry.company}>
+            <Shell key={entry.company.org.id} />
+          </CompanyContext>
+        </div>
+      )}
+    </ExitsContext>
+  );
 };
 
+/** Acts on a link from sign-in mail, and takes its code out of the address bar. */
+function useMailLink(): void {
+  const {session} = useServices();
+  const showError = useShowError();
+  const navigate = useNavigate();
+  const open = useEffectEvent((link: string) => {
+    void navigate('/', {replace: true});
+    openMailLink(session, link).catch(showError);
+  });
+  useEffect(() => {
+    if (isMailLink(window.location.href)) open(window.location.href);
+  }, []);
+}
+
 const SignInGate = (): ReactNode => {
-  const {t} = useTranslation('access');
   const {session} = useServices();
   const state = useObserved(session.state);
-  switch (state.phase) {
-    case 'starting':
-      return <Doorway title="Vanward" />;
-    case 'signedOut':
-      return <SignInPage />;
-    case 'challenged':
-      return (
-        <Doorway title={t('twoFactor.title')} summary={t('twoFactor.prompt', {email: state.email})}>
-          <CodeForm onCode={code => answerChallenge(session, code)} />
-        </Doorway>
-      );
-    case 'signedIn':
-      return <CompanyGate key={state.uid} user={state} />;
+  const prompt = useObserved(session.prompt);
+  useMailLink();
+  if (state.phase === 'starting') return null;
+  // Office computers are shared, so a session that ended, in any tab, leaves nothing on show.
+  if (state.phase === 'signedIn' && state.standing !== 'expired') {
+    return <CompanyGate key={state.uid} user={state} />;
   }
+  const first =
+    state.phase === 'signedIn'
+      ? ({step: 'password', email: state.email} as const)
+      : ({step: 'email'} as const);
+  return (
+    <ExitsContext value={<Exits />}>
+      <PromptPage prompt={prompt ?? first} />
+    </ExitsContext>
+  );
 };
 
 export default SignInGate;

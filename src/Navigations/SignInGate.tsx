@@ -1,67 +1,97 @@
-import {useEffect, type ReactNode} from 'react';
+import {useCallback, useEffect, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
 import {CompanyContext} from '../context/CompanyContext';
 import {usePhoneServices} from '../context/ServicesContext';
+import {useBiometricsExpiry, useSensor, type Sensor} from '../hooks/account/useBiometrics';
 import {useEntry} from '../hooks/account/useEntry';
 import {useObserved} from '../hooks/useObserved';
+import {prefer} from '../redux/preferencesSlice';
 import {usePreference} from '../redux/store';
-import ChallengeScreen from '../Screens/Auth/ChallengeScreen';
-import EnrolScreen from '../Screens/Auth/EnrolScreen';
+import BiometricOfferScreen from '../Screens/Auth/BiometricOfferScreen';
+import SessionEndedBar from '../Screens/Auth/components/SessionEndedBar';
+import {useAppLinks} from '../Screens/Auth/hooks/useAppLinks';
 import LaunchScreen from '../Screens/Auth/LaunchScreen';
 import OrgPickerScreen from '../Screens/Auth/OrgPickerScreen';
-import SignInScreen from '../Screens/Auth/SignInScreen';
+import PromptScreen from '../Screens/Auth/PromptScreen';
 import type {SignedIn} from '../services/account/session';
 import CompanyNavigator from './CompanyNavigator';
 
-const CompanyGate = ({user}: {user: SignedIn}): ReactNode => {
-  const {localFiles, report} = usePhoneServices();
-  const entry = useEntry(user, usePreference('activeOrgId'));
-  const memberships =
-    entry.step === 'open'
-      ? entry.company.account.memberships
-      : entry.step === 'choose'
-        ? entry.memberships
-        : undefined;
+interface Props {
+  user: SignedIn;
+  sensor: Sensor | null;
+  choose(orgId: string): void;
+}
 
+const CompanyGate = ({user, sensor, choose}: Props): ReactNode => {
+  const {session, localFiles, report} = usePhoneServices();
+  const entry = useEntry(user, usePreference('activeOrgId'), choose);
+  const prompt = useObserved(session.prompt) ?? (entry.step === 'ask' && entry.prompt);
+  const answeredOffer = [
+    usePreference('biometricUser')?.uid,
+    ...usePreference('biometricsDeclinedBy'),
+  ].includes(user.uid);
+
+  const {memberships} = entry;
   useEffect(() => {
-    if (memberships)
-      localFiles
-        .tidy(
-          user.uid,
-          memberships.map(({orgId}) => orgId),
-        )
-        .catch(report);
+    const orgIds = memberships?.map(({orgId}) => orgId);
+    if (orgIds) localFiles.tidy(user.uid, orgIds).catch(report);
   }, [localFiles, report, user.uid, memberships]);
 
-  switch (entry.step) {
-    case 'wait':
-      return <LaunchScreen source={entry.source} />;
-    case 'choose':
-      return <OrgPickerScreen memberships={entry.memberships} />;
-    case 'enrol':
-      return <EnrolScreen user={user} />;
-    case 'signInAgain':
-      return <SignInScreen />;
-    case 'open':
-      return (
-        <CompanyContext value={entry.company}>
-          <CompanyNavigator key={entry.company.org.id} />
-        </CompanyContext>
-      );
+  function screen(): ReactNode {
+    if (entry.step === 'ask') return null;
+    if (entry.step === 'wait') return <LaunchScreen source={entry.source} />;
+    if (sensor && !answeredOffer && user.standing === 'live' && memberships?.length) {
+      return <BiometricOfferScreen user={user} sensor={sensor} />;
+    }
+    if (entry.step === 'choose') {
+      return <OrgPickerScreen memberships={entry.memberships} onChoose={choose} />;
+    }
+    return (
+      <CompanyContext value={entry.company}>
+        {user.standing === 'expired' && <SessionEndedBar email={user.email} />}
+        <CompanyNavigator key={entry.company.org.id} />
+      </CompanyContext>
+    );
   }
+
+  // The company stays mounted under a prompt, so that signing in again leads back to the same screen.
+  return (
+    <>
+      <View style={prompt ? styles.hidden : styles.fill}>{screen()}</View>
+      {prompt && (
+        <PromptScreen prompt={prompt} canSwitch={entry.step === 'ask' && entry.canSwitch} />
+      )}
+    </>
+  );
 };
 
 const SignInGate = (): ReactNode => {
-  const state = useObserved(usePhoneServices().session.state);
+  const {session} = usePhoneServices();
+  const state = useObserved(session.state);
+  const prompt = useObserved(session.prompt);
+  const sensor = useSensor();
+  const dispatch = useDispatch();
+  const choose = useCallback(
+    (activeOrgId: string | null) => void dispatch(prefer({activeOrgId})),
+    [dispatch],
+  );
+  useAppLinks();
+  useBiometricsExpiry(state);
+  useEffect(() => {
+    if (state.phase === 'signedOut') choose(null);
+  }, [state.phase, choose]);
+
   switch (state.phase) {
     case 'starting':
       return <LaunchScreen />;
     case 'signedOut':
-      return <SignInScreen />;
-    case 'challenged':
-      return <ChallengeScreen email={state.email} />;
+      return <PromptScreen prompt={prompt ?? {step: 'email'}} />;
     case 'signedIn':
-      return <CompanyGate key={state.uid} user={state} />;
+      return <CompanyGate key={state.uid} user={state} sensor={sensor} choose={choose} />;
   }
 };
+
+const styles = StyleSheet.create({fill: {flex: 1}, hidden: {display: 'none'}});
 
 export default SignInGate;

@@ -7,6 +7,10 @@ export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   haptics: boolean;
   activeOrgId: string | null;
+  /** The one user for whom biometric unlock is on. */
+  biometricUser: {uid: string; email: string} | null;
+  /** The user ids of those who turned biometric unlock down, and aren't asked again. */
+  biometricsDeclinedBy: string[];
 }
 
 const initialState: Preferences = {
@@ -14,6 +18,8 @@ const initialState: Preferences = {
   appearance: 'system',
   haptics: true,
   activeOrgId: null,
+  biometricUser: null,
+  biometricsDeclinedBy: [],
 };
 
 export const preferencesSlice = createSlice({

@@ -11,6 +11,7 @@ import {
 import {parseStored, type Collection} from '../../../domain/core/collection';
 import {groupBy, indexById} from '../../../domain/core/lists';
 import {Refusal} from '../../../domain/core/refusal';
+import {compareText} from '../../../domain/core/text';
 import type {Server} from '../core/server';
 
 export const accountRef = ({db}: Server, uid: string): DocumentReference =>
@@ -31,11 +32,11 @@ export const readAccounts = (
   uids: readonly string[],
 ): Promise<Map<string, Account>> => readAcrossCompanies(server, accounts, uids);
 
-/** Refuses if one more company wouldn't fit in the token of any of these users. */
+/** Refuses if one more company wouldn't fit in the token of any of these users, unless it is `orgId` again. */
 export async function requireRoom(
   server: Server,
   uids: readonly string[],
-  orgId: string,
+  orgId?: string,
 ): Promise<void> {
   for (const {memberships} of (await readAccounts(server, uids)).values()) {
     if (memberships.filter(each => each.orgId !== orgId).length >= MAX_COMPANIES_PER_USER) {
@@ -68,6 +69,7 @@ export async function alignAccounts(
       const org = companies.get(orgId);
       return active && org ? [{orgId, role, grants, displayName, orgName: org.name}] : [];
     });
+    memberships.sort((a, b) => compareText(a.orgName, b.orgName));
     if (!isDeepStrictEqual(memberships, held.get(uid)?.memberships)) {
       fixes.push([accountRef(server, uid), {memberships}]);
     }

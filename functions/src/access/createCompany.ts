@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {defaultLevels, ROLES} from '../../../domain/access/permissions';
-import {orgs, permissions, type Org} from '../../../domain/access/records';
+import {orgs, permissionIdOf, permissions, type Org} from '../../../domain/access/records';
 import {areas} from '../areas';
 import type {Server} from '../core/server';
 import {transact} from '../core/transact';
@@ -22,7 +22,7 @@ export async function createCompany(
       ...details,
     });
     for (const role of ROLES) {
-      change.set(permissions, {id: `${orgId}_${role}`, role, levels: defaultLevels(role)});
+      change.set(permissions, {id: permissionIdOf(orgId, role), role, levels: defaultLevels(role)});
     }
     for (const area of areas) area.setUp?.(change, server);
   });

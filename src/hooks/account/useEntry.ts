@@ -11,56 +11,58 @@ import {dayAt} from '../../../domain/core/time';
 import type {Company} from '../../context/CompanyContext';
 import {useServices} from '../../context/ServicesContext';
 import type {Loadable} from '../../lib/loadable';
+import type {Prompt} from '../../services/account/prompt';
 import type {SignedIn} from '../../services/account/session';
 import {NO_COMPANY} from '../../services/data/liveQuery';
 import {useWatched} from '../data/useWatched';
 import {useNow} from '../useNow';
-import {useOnline} from '../useOnline';
+import {useObserved} from '../useObserved';
+import {useDepartures, useFreshClaims} from './useAccountChanges';
 
 /** What stands between a signed-in user and a company's data. */
-export type Entry =
+export type Entry = {memberships: Membership[] | undefined} & (
   | {step: 'wait'; source: Loadable<unknown>}
   | {step: 'choose'; memberships: Membership[]}
-  | {step: 'enrol'}
-  | {step: 'signInAgain'}
-  | {step: 'open'; company: Company};
+  | {step: 'ask'; prompt: Prompt; canSwitch?: boolean}
+  | {step: 'open'; company: Company}
+);
 
-/** Refreshes the token when grants change, and drops what was cached for a company they have left. */
-function useAccountChanges({claimed, standing}: SignedIn, account: Account | undefined): void {
-  const {session, data, connection} = useServices();
-  const online = useOnline();
-  const memberships = account?.memberships;
-  const outdated =
-    standing === 'live' && memberships?.some(({orgId, grants}) => claimed?.[orgId] !== grants);
-
-  useEffect(() => {
-    if (outdated && online) session.refreshToken().catch(() => connection.check());
-  }, [outdated, online, memberships, session, connection]);
-
-  useEffect(() => {
-    if (!memberships) return;
-    const kept = [NO_COMPANY, ...memberships.map(({orgId}) => orgId)];
-    void data.forget(key => !kept.includes(key.split('/')[1] ?? NO_COMPANY));
-  }, [memberships, data]);
+function proofMissing(
+  {email, factorId}: SignedIn,
+  account: Account,
+  membership: Membership | undefined,
+  ticket: string | undefined,
+): Prompt | undefined {
+  if (account.recovering) return ticket ? {step: 'enrol'} : {step: 'recover', email};
+  if (!membership || !needsSecondFactor(membership.role)) return undefined;
+  if (account.factorId === null) return {step: 'enrol'};
+  return factorId === account.factorId ? undefined : {step: 'password', email};
 }
 
-export function useEntry(user: SignedIn, chosenOrgId: string | null): Entry {
+/** `choose` must keep its identity. It hears of an only company too, so a second doesn't interrupt. */
+export function useEntry(
+  user: SignedIn,
+  chosenOrgId: string | null,
+  choose: (orgId: string) => void,
+): Entry {
   const {uid, email} = user;
   const ownAccount = useWatched({uid, orgId: NO_COMPANY}, {collection: accounts, id: uid});
   const account = ownAccount.data?.[0];
-  useAccountChanges(user, account);
+  const memberships = account?.memberships;
+  const claimsAreFresh = useFreshClaims(user, memberships);
+  useDepartures(memberships);
 
-  const memberships = account?.memberships ?? [];
-  const membership =
-    memberships.length === 1
-      ? memberships[0]
-      : memberships.find(each => each.orgId === chosenOrgId);
-  const hasPinnedFactor = user.factorId !== null && user.factorId === account?.factorId;
-  const admitted = membership && (hasPinnedFactor || !needsSecondFactor(membership.role));
+  const onlyOrgId = memberships?.length === 1 ? memberships[0]?.orgId : undefined;
+  useEffect(() => {
+    if (onlyOrgId && onlyOrgId !== chosenOrgId) choose(onlyOrgId);
+  }, [onlyOrgId, chosenOrgId, choose]);
+  const membership = memberships?.find(each => each.orgId === (onlyOrgId ?? chosenOrgId));
+  const ticket = useObserved(useServices().session.ticket);
+  const prompt = account && proofMissing(user, account, membership, ticket);
 
   const orgId = membership?.orgId ?? NO_COMPANY;
   const scope = useMemo(() => ({uid, orgId}), [uid, orgId]);
-  const ownOrg = useWatched(scope, admitted ? {collection: orgs, id: orgId} : null);
+  const ownOrg = useWatched(scope, membership && !prompt ? {collection: orgs, id: orgId} : null);
   const org = ownOrg.data?.[0];
   const today = dayAt(useNow(), org?.timezone ?? 'UTC');
 
@@ -71,8 +73,16 @@ export function useEntry(user: SignedIn, chosenOrgId: string | null): Entry {
     return {scope, org, account, me, today, can: (...need) => allows(grants, need)};
   }, [scope, org, account, membership, email, today]);
 
-  if (!account) return {step: 'wait', source: ownAccount};
+  if (company) return {step: 'open', company, memberships};
+  if (user.standing === 'expired') {
+    return {step: 'ask', prompt: {step: 'password', email}, memberships};
+  }
+  if (prompt) {
+    const canSwitch = account.memberships.length > 1 && !account.recovering;
+    return {step: 'ask', prompt, canSwitch, memberships};
+  }
+  if (!memberships) return {step: 'wait', source: ownAccount, memberships};
   if (!membership) return {step: 'choose', memberships};
-  if (!admitted) return {step: account.factorId === null ? 'enrol' : 'signInAgain'};
-  return company ? {step: 'open', company} : {step: 'wait', source: ownOrg};
+  const awaitsToken = ownOrg.status === 'denied' && !claimsAreFresh;
+  return {step: 'wait', source: awaitsToken ? {...ownOrg, status: 'loading'} : ownOrg, memberships};
 }

@@ -1,17 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {useFeedback} from '../../context/FeedbackContext';
 import {usePhoneServices} from '../../context/ServicesContext';
-import {prefer} from '../../redux/preferencesSlice';
 import {isSynced} from '../../services/outbox/item';
 import {useAction} from '../useAction';
+import {useBiometrics} from './useBiometrics';
 
 /** The phone's one way to sign out, from any screen. It asks first, and warns of unsent work. */
 export function useSignOut(): () => Promise<void> {
   const {t} = useTranslation('access');
-  const {session, outbox} = usePhoneServices();
+  const {session, outbox, report} = usePhoneServices();
   const {confirm} = useFeedback();
-  const dispatch = useDispatch();
+  const biometrics = useBiometrics();
 
   return useAction(async () => {
     const state = session.state.get();
@@ -24,7 +23,8 @@ export function useSignOut(): () => Promise<void> {
       destructive: true,
     });
     if (!agreed) return;
+    // A keychain that refuses mustn't keep someone signed in.
+    await biometrics.lock().catch(report);
     await session.signOut();
-    dispatch(prefer({activeOrgId: null}));
   }).run;
 }

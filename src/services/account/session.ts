@@ -1,18 +1,15 @@
-import {
-  onIdTokenChanged,
-  signOut,
-  type Auth,
-  type MultiFactorResolver,
-  type User,
-} from 'firebase/auth';
+import {onIdTokenChanged, signOut, type Auth, type User} from 'firebase/auth';
 import {z} from 'zod';
 import type {Claims} from '../../../domain/access/records';
 import {Refusal} from '../../../domain/core/refusal';
 import type {KeyValueStore} from '../../device/ports/keyValueStore';
 import {Observable} from '../../lib/observable';
 import {readJson} from '../data/storedJson';
+import type {Prompt} from './prompt';
 
 const WHO_KEY = 'who';
+/** Stands for the user until Auth has signed them out too, which a dead link can hold up. */
+const LEAVING = 'leaving';
 
 const whoSchema = z.object({uid: z.string(), email: z.string(), factorId: z.string().nullable()});
 
@@ -24,11 +21,7 @@ export interface SignedIn extends z.infer<typeof whoSchema> {
   claimed: Claims['orgs'];
 }
 
-export type SessionState =
-  | {phase: 'starting'}
-  | {phase: 'signedOut'}
-  | {phase: 'challenged'; email: string; resolver: MultiFactorResolver}
-  | SignedIn;
+export type SessionState = {phase: 'starting'} | {phase: 'signedOut'} | SignedIn;
 
 /** The user whose requests the server would take now. */
 export const liveUid = (state: SessionState): string | null =>
@@ -37,10 +30,15 @@ export const liveUid = (state: SessionState): string | null =>
 /** Who is signed in. It answers from disk first, since Auth can take a minute on a dead link. */
 export class Session {
   readonly state = new Observable<SessionState>({phase: 'starting'});
+  /** Apart from `state`, so that a sign-in that fails or is given up leaves the cached session alone. */
+  readonly prompt = new Observable<Prompt | null>(null);
+  /** Earned by a recovery code, and never written to disk. */
+  readonly ticket = new Observable<string | undefined>(undefined);
+  private leaving = false;
 
   constructor(
     readonly auth: Auth,
-    private readonly storage: KeyValueStore,
+    readonly storage: KeyValueStore,
     private readonly report: (error: unknown) => void,
   ) {}
 
@@ -48,7 +46,7 @@ export class Session {
     const restored = this.restore().catch(this.report);
     return onIdTokenChanged(
       this.auth,
-      user => void restored.then(() => this.follow(user)).catch(this.report),
+      () => void restored.then(() => this.follow()).catch(this.report),
     );
   }
 
@@ -61,18 +59,32 @@ export class Session {
     await this.user.getIdToken(true);
   }
 
+  /** Ends the prompt only once `state` has the new user, so the last one's screens never show. */
+  async finishSignIn(): Promise<void> {
+    await this.follow();
+    this.prompt.set(null);
+  }
+
   async signOut(): Promise<void> {
-    await this.storage.removeItem(WHO_KEY);
+    this.leaving = true;
+    await this.storage.setItem(WHO_KEY, JSON.stringify(LEAVING)).catch(this.report);
     this.state.set({phase: 'signedOut'});
-    await signOut(this.auth);
+    this.prompt.set(null);
+    this.ticket.set(undefined);
+    await signOut(this.auth).finally(() => (this.leaving = false));
+    await this.storage.removeItem(WHO_KEY);
   }
 
   private async restore(): Promise<void> {
-    const who = await readJson(this.storage, WHO_KEY, whoSchema);
-    if (who) this.state.set({...who, phase: 'signedIn', standing: 'restoring', claimed: undefined});
+    const who = await readJson(this.storage, WHO_KEY, whoSchema.or(z.literal(LEAVING)));
+    if (who === LEAVING) await this.signOut();
+    else if (who) {
+      this.state.set({...who, phase: 'signedIn', standing: 'restoring', claimed: undefined});
+    }
   }
 
-  private async follow(user: User | null): Promise<void> {
+  private async follow(): Promise<void> {
+    const user = this.auth.currentUser;
     const before = this.state.get();
     if (!user) {
       if (before.phase === 'signedIn') this.state.set({...before, standing: 'expired'});
@@ -84,7 +96,7 @@ export class Session {
       token => token.claims as Claims,
       () => undefined,
     );
-    if (this.auth.currentUser !== user) return;
+    if (this.leaving || this.auth.currentUser !== user) return;
     const savedFactor =
       before.phase === 'signedIn' && before.uid === user.uid ? before.factorId : null;
     const who = {
@@ -98,6 +110,6 @@ export class Session {
       standing: 'live',
       claimed: claims && (claims.orgs ?? {}),
     });
-    await this.storage.setItem(WHO_KEY, JSON.stringify(who));
+    await this.storage.setItem(WHO_KEY, JSON.stringify(who)).catch(this.report);
   }
 }

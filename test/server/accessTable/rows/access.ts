@@ -1,4 +1,4 @@
-import {pinFactor} from '../../../../domain/access/callables';
+import * as callables from '../../../../domain/access/callables';
 import {
   accounts,
   members,
@@ -9,7 +9,18 @@ import {
   staleAccounts,
 } from '../../../../domain/access/records';
 import {auditEntries} from '../../../../domain/audit/records';
-import {MEMBERS, SELF_AND_STAFF, SIGNED_IN, type AccessRows} from '../table';
+import {
+  ADMINS,
+  MEMBERS,
+  PERSONAS,
+  SELF_AND_STAFF,
+  SIGNED_IN,
+  STAFF,
+  type AccessRows,
+} from '../table';
+
+/** A factor belongs to the account, whatever its standing in this company. */
+const WITH_PINNED_FACTOR = [...ADMINS, 'deactivated', 'otherOwner'] as const;
 
 export const accessRows: AccessRows = {
   collections: [
@@ -28,11 +39,25 @@ export const accessRows: AccessRows = {
       example: ({company}) => ({id: `${company.orgId}_entry`}),
       readers: ['owner'],
     },
-    ...[staleAccounts.name, 'reservedEmails'].map(name => ({
+    ...[staleAccounts.name, 'reservedEmails', 'userSecurity', 'recoveryTries'].map(name => ({
       collection: {name},
       example: ({driver}) => ({id: driver.uid, userId: driver.uid}),
       readers: [],
     })),
   ],
-  callables: [{callable: pinFactor, callers: SIGNED_IN}],
+  callables: [
+    {callable: callables.pinFactor, input: () => ({}), callers: WITH_PINNED_FACTOR},
+    {callable: callables.renewRecoveryCodes, input: () => ({}), callers: WITH_PINNED_FACTOR},
+    {callable: callables.redeemRecoveryCode, callers: PERSONAS},
+    {callable: callables.syncMyClaims, callers: SIGNED_IN},
+    {callable: callables.hideMyPhone, callers: MEMBERS},
+    {callable: callables.listNewcomers, callers: STAFF},
+    {callable: callables.addPerson, callers: ADMINS},
+    {callable: callables.savePerson, callers: ADMINS},
+    {callable: callables.deactivatePerson, callers: ADMINS},
+    {callable: callables.rehirePerson, callers: ADMINS},
+    {callable: callables.invitePeople, callers: ADMINS},
+    {callable: callables.saveCompany, callers: ['owner']},
+    {callable: callables.savePermissions, callers: ['owner']},
+  ],
 };

@@ -1,0 +1,107 @@
+import {Button, Group, NativeSelect, Text, TextInput} from '@mantine/core';
+import {useState, type ChangeEvent, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IoReceiptOutline} from 'react-icons/io5';
+import {auditQuery, type AuditFilter} from '../../../domain/audit/query';
+import type {AuditEntry} from '../../../domain/audit/records';
+import {compareText} from '../../../domain/core/text';
+import {useCompany} from '../../../src/context/CompanyContext';
+import {useMembers} from '../../../src/hooks/data/useDirectory';
+import {usePagedList} from '../../../src/hooks/data/usePagedList';
+import {useFormat} from '../../../src/hooks/useFormat';
+import {useWording} from '../../../src/hooks/useWording';
+import {resources} from '../../../src/i18n/resources';
+import {DataTable, Empty, Loaded, Page, Status, type Column} from '../../components';
+
+const PAGE_SIZE = 50;
+const AUDITED_AREAS = Object.entries(resources.en)
+  .filter(([, groups]) => 'audit' in groups)
+  .map(([area]) => area);
+
+const AuditPage = (): ReactNode => {
+  const {t} = useTranslation(['company', 'common']);
+  const {org, can} = useCompany();
+  const wording = useWording();
+  const format = useFormat();
+  const members = useMembers(can('readOwn', 'members')).data ?? [];
+  const [filter, setFilter] = useState<AuditFilter>({});
+  const entries = usePagedList(auditQuery(filter, org.timezone), PAGE_SIZE);
+  const filtered = Object.values(filter).some(Boolean);
+  const areaName = (area: string): string => wording(`company:log.areas.${area}`);
+  const bind = (name: keyof AuditFilter) => ({
+    label: t(`log.${name}`),
+    value: filter[name] ?? '',
+    onChange: ({target}: ChangeEvent<HTMLInputElement | HTMLSelectElement>) =>
+      setFilter({...filter, [name]: target.value}),
+  });
+  const people = (drivers: boolean): {value: string; label: string}[] =>
+    members
+      .filter(({role}) => (role === 'driver') === drivers)
+      .map(({id, displayName}) => ({value: id, label: displayName}));
+  const areas = AUDITED_AREAS.map(value => ({value, label: areaName(value)}));
+
+  const columns: Column<AuditEntry>[] = [
+    {title: t('log.when'), width: 190, cell: ({updatedAt}) => format.moment(updatedAt)},
+    {
+      title: t('log.actorId'),
+      width: 200,
+      cell: ({actorName}) => (
+        <Text size="sm" fw={600}>
+          {actorName}
+        </Text>
+      ),
+    },
+    {title: t('log.what'), cell: ({action, params}) => wording(action, params)},
+    {title: t('log.area'), width: 190, cell: ({area}) => <Status label={areaName(area)} />},
+  ];
+  return (
+    <Page title={t('titles.audit')} summary={t('log.summary')}>
+      <Group gap="sm" align="flex-end">
+        <NativeSelect
+          {...bind('actorId')}
+          w={220}
+          data={[{value: '', label: t('log.anyone')}, ...people(false), ...people(true)]}
+        />
+        <NativeSelect
+          {...bind('area')}
+          w={220}
+          data={[
+            {value: '', label: t('log.anyArea')},
+            ...areas.sort((a, b) => compareText(a.label, b.label)),
+          ]}
+        />
+        <TextInput {...bind('from')} type="date" />
+        <TextInput {...bind('to')} type="date" />
+        {filtered && (
+          <Button variant="subtle" onClick={() => setFilter({})}>
+            {t('log.clear')}
+          </Button>
+        )}
+      </Group>
+      <Loaded source={entries}>
+        {rows => (
+          <DataTable
+            label={t('titles.audit')}
+            columns={columns}
+            rows={rows}
+            pageSize={8 * PAGE_SIZE}
+            empty={
+              <Empty
+                Icon={IoReceiptOutline}
+                title={t('log.empty')}
+                message={t(filtered ? 'log.emptyFiltered' : 'log.emptyDetail')}
+              />
+            }
+          />
+        )}
+      </Loaded>
+      {entries.loadMore && (
+        <Button variant="default" mx="auto" onClick={entries.loadMore}>
+          {t('common:loadMore')}
+        </Button>
+      )}
+    </Page>
+  );
+};
+
+export default AuditPage;

@@ -1,0 +1,152 @@
+import {Checkbox, Drawer, NativeSelect, SimpleGrid, TagsInput} from '@mantine/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {addPerson, savePerson} from '../../../domain/access/callables';
+import {mayManage, personSchema, type PersonDetails} from '../../../domain/access/people';
+import {needsSecondFactor, ROLES} from '../../../domain/access/permissions';
+import {phones} from '../../../domain/access/records';
+import {useCompany} from '../../../src/context/CompanyContext';
+import {useFeedback} from '../../../src/context/FeedbackContext';
+import {useCall} from '../../../src/hooks/data/useCall';
+import {useRecord} from '../../../src/hooks/data/useRecord';
+import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
+import {Form, FormText, FormValue} from '../../components';
+import NotReady from '../../components/NotReady';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {useInvite} from './useInvite';
+import type {Person} from './usePeople';
+
+const NOBODY: PersonDetails = {
+  displayName: '',
+  email: '',
+  role: 'driver',
+  phone: null,
+  transporterId: null,
+  payrollId: null,
+  qualifications: [],
+};
+
+interface Props {
+  /** Missing when someone is being added. */
+  person?: Person;
+  knownQualifications: string[];
+  onClose(): void;
+}
+
+const PersonForm = ({
+  person,
+  phone,
+  knownQualifications,
+  onClose,
+}: Props & {phone: string | null}): ReactNode => {
+  const {t} = useTranslation(['company', 'common']);
+  const {me} = useCompany();
+  const {confirm, toast} = useFeedback();
+  const call = useCall();
+  const invite = useInvite();
+  const [invites, setInvites] = useState(true);
+  const form = useSchemaForm(personSchema, {...(person ?? NOBODY), phone});
+  const {control} = form;
+  const close = useDiscardGuard(form.formState.isDirty, onClose);
+
+  async function add(details: PersonDetails): Promise<void> {
+    const {memberId} = await call(addPerson, details);
+    toast(t('person.added', {name: details.displayName}));
+    onClose();
+    if (invites) await invite.run([memberId]);
+  }
+
+  async function save({id, role, phoneHidden}: Person, details: PersonDetails): Promise<void> {
+    const question = {
+      title: t('person.roleQuestion', {
+        name: details.displayName,
+        role: t(`common:roles.${details.role}`),
+      }),
+      message: t(`person.roles.${details.role}`),
+      confirmLabel: t('person.changeRole'),
+    };
+    if (details.role !== role && !(await confirm(question))) return;
+    await call(savePerson, {...details, memberId: id, ...(phoneHidden && {phone: undefined})});
+    toast(t('common:saved'));
+    onClose();
+  }
+
+  return (
+    <Drawer opened title={person?.displayName ?? t('people.add')} onClose={close}>
+      <Form
+        form={form}
+        submitLabel={t(person ? 'common:save' : 'common:add')}
+        onSubmit={details => (person ? save(person, details) : add(details))}
+        onCancel={close}>
+        <FormText control={control} name="displayName" label={t('person.name')} />
+        <FormText
+          control={control}
+          name="email"
+          type="email"
+          autoComplete="off"
+          label={t('person.email')}
+          description={t(person ? 'person.emailFixed' : 'person.emailHint')}
+          disabled={person !== undefined}
+        />
+        <FormValue control={control} name="role">
+          {bound => (
+            <NativeSelect
+              {...bound}
+              label={t('person.role')}
+              description={`${t(`person.roles.${bound.value}`)} ${needsSecondFactor(bound.value) ? t('person.needsFactor') : ''}`}
+              data={ROLES.filter(role => mayManage(me.role, role)).map(value => ({
+                value,
+                label: t(`common:roles.${value}`),
+              }))}
+            />
+          )}
+        </FormValue>
+        <FormText
+          control={control}
+          name="phone"
+          type="tel"
+          label={t('person.phone')}
+          description={person?.phoneHidden ? t('person.phoneHidden') : undefined}
+          disabled={person?.phoneHidden}
+        />
+        <SimpleGrid cols={2}>
+          <FormText control={control} name="transporterId" label={t('person.transporterId')} />
+          <FormText control={control} name="payrollId" label={t('person.payrollId')} />
+        </SimpleGrid>
+        <FormValue control={control} name="qualifications">
+          {bound => (
+            <TagsInput
+              {...bound}
+              label={t('person.qualifications')}
+              description={t('person.qualificationsHint')}
+              data={knownQualifications}
+              maxLength={100}
+            />
+          )}
+        </FormValue>
+        {!person && (
+          <Checkbox
+            label={t('person.inviteNow')}
+            checked={invites}
+            onChange={({target}) => setInvites(target.checked)}
+          />
+        )}
+      </Form>
+    </Drawer>
+  );
+};
+
+/** The form waits for the phone number, or saving it would erase one that hadn't loaded. */
+const PersonDrawer = (props: Props): ReactNode => {
+  const {person, onClose} = props;
+  const phone = useRecord(phones, person?.phoneHidden ? null : person?.id);
+  return phone.data === undefined ? (
+    <Drawer opened title={person?.displayName} onClose={onClose}>
+      <NotReady {...phone} />
+    </Drawer>
+  ) : (
+    <PersonForm {...props} phone={phone.data?.number ?? null} />
+  );
+};
+
+export default PersonDrawer;

@@ -1,0 +1,64 @@
+import {Alert, Button, SimpleGrid, Text} from '@mantine/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IoPrintOutline} from 'react-icons/io5';
+import {useServices} from '../../src/context/ServicesContext';
+import {useSecret} from '../../src/hooks/account/useSecret';
+import Awaited from './Awaited';
+import CopyText from './CopyText';
+import Doorway from './Doorway';
+
+const SaveCodesPage = ({issue}: {issue(): Promise<string[]>}): ReactNode => {
+  const {t} = useTranslation(['access', 'common']);
+  const {prompt} = useServices().session;
+  const {value: codes, failure} = useSecret(issue);
+  return (
+    <Doorway title={t('codes.title')} summary={t('codes.why')}>
+      {codes ? (
+        <>
+          <SimpleGrid cols={2} spacing={8} role="list" aria-label={t('codes.list')}>
+            {codes.map(code => (
+              <Text
+                key={code}
+                role="listitem"
+                ff="monospace"
+                fw={600}
+                lts={1}
+                ta="center"
+                py={8}
+                bdrs={8}
+                bg="var(--accentTint)">
+                {code}
+              </Text>
+            ))}
+          </SimpleGrid>
+          <Alert color="caution" role="note">
+            {t('codes.once')}
+          </Alert>
+          <SimpleGrid cols={2} spacing={8} className="no-print">
+            <CopyText label={t('codes.copy')} text={codes.join('\n')} />
+            <Button
+              variant="default"
+              leftSection={<IoPrintOutline aria-hidden />}
+              onClick={() => window.print()}>
+              {t('common:print')}
+            </Button>
+          </SimpleGrid>
+        </>
+      ) : (
+        <Awaited failure={failure} />
+      )}
+      {(codes ?? failure) && (
+        <Button
+          size="md"
+          variant={codes ? 'filled' : 'default'}
+          className="no-print"
+          onClick={() => prompt.set(null)}>
+          {t(codes ? 'codes.saved' : 'common:cancel')}
+        </Button>
+      )}
+    </Doorway>
+  );
+};
+
+export default SaveCodesPage;
