@@ -7,6 +7,9 @@ import {compareText, searchable} from '../core/text';
 import {checklistItemSchema, STANDARD_CHECKLIST} from './checklist';
 import {vehicleSchema} from './vehicles';
 
+/** Not counting retired ones. So many fit in the 1 MB of a document with room to spare. */
+export const MAX_VANS = 5000;
+
 const listedVanSchema = vehicleSchema.pick({id: true, label: true, plate: true, status: true});
 export type ListedVan = z.infer<typeof listedVanSchema>;
 
@@ -27,14 +30,15 @@ export const inspectionKits = defineCollection({
 
 export const STARTER_KIT: InspectionKit = {checklist: STANDARD_CHECKLIST, vans: []};
 
-export const withVans = (
-  listed: readonly ListedVan[],
-  changed: readonly ListedVan[],
-): ListedVan[] =>
-  [...indexById([...listed, ...changed]).values()]
-    .filter(van => van.status !== 'retired')
+export function withVans(listed: readonly ListedVan[], changed: readonly ListedVan[]): ListedVan[] {
+  const vans = [...indexById([...listed, ...changed]).values()].filter(
+    van => van.status !== 'retired',
+  );
+  if (vans.length > MAX_VANS) throw new Refusal('fleet:errors.tooManyVans', {max: MAX_VANS});
+  return vans
     .map(({id, label, plate, status}) => ({id, label, plate, status}))
     .sort((a, b) => compareText(a.label, b.label));
+}
 
 /** Drivers pick a van by its label, so only a retired van may share one. */
 export function requireOwnLabel(

@@ -64,8 +64,12 @@ export const newInspection = (
 export const isCriticalFailure = (item: {critical: boolean; pass: boolean | null}): boolean =>
   item.critical && item.pass === false;
 
+export const sidesWithoutPhoto = ({photos}: Pick<Inspection, 'photos'>): Side[] =>
+  SIDES.filter(side => !photos[side]);
+
 export const photoFile = (photoId: string): FileRef => ({id: photoId, type: 'jpg'});
 
+/** In the order they upload: on a weak link, damage matters most. */
 export const photosOf = ({
   photos,
   damageMarks,

@@ -146,14 +146,14 @@ test('with no shift, signal or camera, a driver picks a van and hands it back @f
   await expect(phone.button('Take photo: Front')).toBeDisabled();
   await expect(phone.button('Open settings')).toBeVisible();
   await phone.button(PASS_THE_REST).click();
-  const drafts = await onDisk(phone, 'draft/');
+  const drafts = await onDisk(phone, 'inspection/post');
   expect(drafts).toHaveLength(1);
   await phone.button('Submit inspection').click();
   await expect(phone.text('Inspection saved')).toBeVisible();
 
   await test.step('a kill between queueing it and clearing its draft doubles nothing', async () => {
-    await expect.poll(() => onDisk(phone, 'draft/')).toEqual([]);
-    await onDisk(phone, 'draft/', drafts);
+    await expect.poll(() => onDisk(phone, 'inspection/post')).toEqual([]);
+    await onDisk(phone, 'inspection/post', drafts);
     await phone.reload();
     await openPostRoute();
     await expect(phone.text('0 of 10 checked')).toBeVisible();

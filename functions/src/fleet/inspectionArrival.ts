@@ -77,11 +77,14 @@ export const inspectionArrival = onArrival({
     const failures = record.items.every(item => item.pass)
       ? []
       : failuresOf(record.items, (await readKit(change)).checklist);
-    change.update(vehicles, van.id, {
-      lastPreRoute: lastPreRouteAfter(van, record, dayAt(record.updatedAt, org.timezone)),
-      openDefects: openDefects(change, van, report, failures),
-      knownDamage: recordDamage(change, van, report, record.damageMarks),
-    });
+    // Every write is read again by each open board, and most post-route inspections change nothing.
+    if (record.phase === 'pre' || failures.length + record.damageMarks.length > 0) {
+      change.update(vehicles, van.id, {
+        lastPreRoute: lastPreRouteAfter(van, record, dayAt(record.updatedAt, org.timezone)),
+        openDefects: openDefects(change, van, report, failures),
+        knownDamage: recordDamage(change, van, report, record.damageMarks),
+      });
+    }
 
     const tell = async (
       about: 'fleet' | 'inspections',

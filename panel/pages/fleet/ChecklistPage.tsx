@@ -17,6 +17,7 @@ import {useInspectionKit} from '../../../src/hooks/fleet/useInspectionKit';
 import {useItemName} from '../../../src/hooks/fleet/useItemName';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
 import {Card, Form, FormValue, Loaded, Page, Status} from '../../components';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 
 const Editor = ({saved}: {saved: ChecklistItem[]}): ReactNode => {
   const {t} = useTranslation(['fleet', 'inspection', 'common']);
@@ -25,6 +26,7 @@ const Editor = ({saved}: {saved: ChecklistItem[]}): ReactNode => {
   const nameOf = useItemName();
   const form = useSchemaForm(saveChecklist.input, {items: saved});
   const {control, formState} = form;
+  const undo = useDiscardGuard(formState.isDirty, () => form.reset());
   const {fields, append, remove, swap} = useFieldArray({control, name: 'items'});
   const items = useWatch({control, name: 'items'});
   const room = MAX_CHECKLIST_ITEMS - fields.length;
@@ -43,6 +45,7 @@ const Editor = ({saved}: {saved: ChecklistItem[]}): ReactNode => {
       aside={formState.isDirty && <Status tone="caution" label={t('checklist.unsaved')} />}>
       <Form
         form={form}
+        onCancel={formState.isDirty ? undo : undefined}
         onSubmit={async input => {
           await call(saveChecklist, input);
           form.reset(input);

@@ -1,3 +1,4 @@
+import {DAY, HOUR} from '../../../domain/core/time';
 import type {Stop, Visit} from '../stop';
 
 const startInspection = ({page, t}: Visit) => page.button(t('inspection:start.pre')).click();
@@ -40,7 +41,6 @@ const showHistory =
     page.getByRole('radio', {name: t(`fleet:history.${kind}.label`), exact: true}).click();
 
 export const fleet: Stop[] = [
-  {name: 'van-on-today', as: 'driver'},
   {name: 'inspection', as: 'driver', go: startInspection},
   {name: 'van-picker', as: 'driver', go: then(startInspection, press('inspection:van.change'))},
   {name: 'diagram', as: 'driver', go: then(startInspection, scrollTo('inspection:damage.title'))},
@@ -55,7 +55,7 @@ export const fleet: Stop[] = [
     as: 'driver',
     go: ({fromWork}) => fromWork('inspection:titles.inspections'),
   },
-  // These two leave a draft on the tour's phone, so they are the driver's last.
+  // From here on, the driver's phone carries one inspection through. It never leaves the phone.
   {
     name: 'failed-brakes',
     as: 'driver',
@@ -70,6 +70,32 @@ export const fleet: Stop[] = [
     name: 'damage-mark',
     as: 'driver',
     go: then(press('inspection:start.resume'), press('inspection:damage.add')),
+  },
+  {
+    name: 'outdated-draft',
+    as: 'driver',
+    go: then(async ({page}) => {
+      await page.setLink('airplane');
+      await page.clock.setSystemTime(Date.now() + DAY + HOUR);
+    }, startInspection),
+  },
+  {
+    name: 'submitted',
+    as: 'driver',
+    go: then(
+      async ({page}) => {
+        await page.clock.setSystemTime(Date.now());
+        await page.reload();
+      },
+      press('inspection:start.resume'),
+      press('inspection:submit.label'),
+      ({page, t}) => page.button(t('done')).waitFor(),
+    ),
+  },
+  {
+    name: 'unsafe-van',
+    as: 'driver',
+    go: ({page, t}) => page.button(t('inspection:start.again')).scrollIntoViewIfNeeded(),
   },
   {name: 'fleet', as: 'dispatcher', go: ({fromWork}) => fromWork('fleet:titles.fleet')},
   {name: 'vehicle', as: 'dispatcher', go: openVan(0)},

@@ -8,22 +8,19 @@ import {useFeedback} from '../../../../src/context/FeedbackContext';
 import {useCall} from '../../../../src/hooks/data/useCall';
 import {useStatusForm} from '../../../../src/hooks/fleet/useStatusForm';
 import {Form, FormText, FormValue} from '../../../components';
+import {useDiscardGuard} from '../../../components/useDiscardGuard';
 
 const StatusDialog = ({van, onClose}: {van: Vehicle; onClose(): void}): ReactNode => {
   const {t} = useTranslation(['fleet', 'common']);
   const {toast} = useFeedback();
   const call = useCall();
   const {form, options, warning} = useStatusForm(van);
+  const leave = useDiscardGuard(form.formState.isDirty, onClose);
   return (
-    <Modal
-      opened
-      title={t('status.of', {van: van.label})}
-      closeOnClickOutside={!form.formState.isDirty}
-      closeOnEscape={!form.formState.isDirty}
-      onClose={onClose}>
+    <Modal opened title={t('status.of', {van: van.label})} onClose={leave}>
       <Form
         form={form}
-        onCancel={onClose}
+        onCancel={leave}
         onSubmit={async input => {
           await call(changeVanStatus, input);
           toast(t('common:saved'));

@@ -8,6 +8,7 @@ import {useCall} from '../../../../src/hooks/data/useCall';
 import {useVehicles} from '../../../../src/hooks/data/useDirectory';
 import {useSchemaForm} from '../../../../src/hooks/useSchemaForm';
 import {Form, FormText, FormValue} from '../../../components';
+import {useDiscardGuard} from '../../../components/useDiscardGuard';
 
 /** Adds a van, or edits the one given. */
 const VanDialog = ({van, onClose}: {van?: Vehicle; onClose(): void}): ReactNode => {
@@ -23,16 +24,12 @@ const VanDialog = ({van, onClose}: {van?: Vehicle; onClose(): void}): ReactNode 
     type: van?.type ?? '',
   });
   const {control, formState} = form;
+  const leave = useDiscardGuard(formState.isDirty, onClose);
   return (
-    <Modal
-      opened
-      title={van ? t('vans.edit', {van: van.label}) : t('vans.add')}
-      closeOnClickOutside={!formState.isDirty}
-      closeOnEscape={!formState.isDirty}
-      onClose={onClose}>
+    <Modal opened title={van ? t('vans.edit', {van: van.label}) : t('vans.add')} onClose={leave}>
       <Form
         form={form}
-        onCancel={onClose}
+        onCancel={leave}
         onSubmit={async input => {
           await call(saveVan, input);
           toast(t('common:saved'));

@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {closeDefect, repairDamage, repairInputSchema} from '../../../../domain/fleet/callables';
 import {FormText} from '../../../Components';
+import FormSheet from '../../../Components/overlays/FormSheet';
 import {useCall} from '../../../hooks/data/useCall';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
-import NoteSheet from './NoteSheet';
 
 const CALLABLES = {defect: closeDefect, damage: repairDamage};
 
@@ -20,7 +20,7 @@ const RepairSheet = ({kind, findingId, ...sheet}: Props): ReactNode => {
   const call = useCall();
   const form = useSchemaForm(repairInputSchema, {findingId, note: ''});
   return (
-    <NoteSheet
+    <FormSheet
       {...sheet}
       form={form}
       submitLabel={t(`repair.${kind}.action`)}
@@ -32,7 +32,7 @@ const RepairSheet = ({kind, findingId, ...sheet}: Props): ReactNode => {
         hint={t(`repair.${kind}.hint`)}
         multiline
       />
-    </NoteSheet>
+    </FormSheet>
   );
 };
 

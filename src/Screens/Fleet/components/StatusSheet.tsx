@@ -3,16 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {changeVanStatus} from '../../../../domain/fleet/callables';
 import type {Vehicle} from '../../../../domain/fleet/vehicles';
 import {Banner, Chips, FormText, FormValue} from '../../../Components';
+import FormSheet from '../../../Components/overlays/FormSheet';
 import {useCall} from '../../../hooks/data/useCall';
 import {useStatusForm} from '../../../hooks/fleet/useStatusForm';
-import NoteSheet from './NoteSheet';
 
 const StatusSheet = ({van, onClose}: {van: Vehicle; onClose(): void}): ReactNode => {
   const {t} = useTranslation(['fleet', 'common']);
   const call = useCall();
   const {form, options, warning} = useStatusForm(van);
   return (
-    <NoteSheet
+    <FormSheet
       title={t('status.of', {van: van.label})}
       form={form}
       submitLabel={t('common:save')}
@@ -29,7 +29,7 @@ const StatusSheet = ({van, onClose}: {van: Vehicle; onClose(): void}): ReactNode
         hint={t('status.noteHint')}
         multiline
       />
-    </NoteSheet>
+    </FormSheet>
   );
 };
 

@@ -1,16 +1,17 @@
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ComponentRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {finishDraft} from '../../../../domain/fleet/inspectionDraft';
 import {
   inspections,
   isCriticalFailure,
   photosOf,
-  SIDES,
+  sidesWithoutPhoto,
   type InspectionFields,
   type Phase,
 } from '../../../../domain/fleet/inspections';
 import {hadPreRoute, stopReasonFor} from '../../../../domain/fleet/readiness';
-import {Banner, Button, Card, IconButton, ProgressBar, Screen, Text} from '../../../Components';
+import {Banner, Button, Card, IconButton, Screen} from '../../../Components';
 import {useFeedback} from '../../../context/FeedbackContext';
 import {useMyInspections} from '../../../hooks/fleet/useMyInspections';
 import {useVan} from '../../../hooks/fleet/useVan';
@@ -22,6 +23,7 @@ import {usePermission} from '../../../hooks/usePermission';
 import type {InspectionEditor} from '../hooks/useInspectionEditor';
 import Checklist from './Checklist';
 import DamageSection from './DamageSection';
+import DraftProgress from './DraftProgress';
 import PhotoSlots from './PhotoSlots';
 import StopBanner from './StopBanner';
 import VanHeading from './VanHeading';
@@ -46,11 +48,7 @@ const InspectionForm = ({phase, editor, onStartOver, onSubmitted}: Props): React
   const cameraDenied = usePermission('camera') === 'denied';
   const [picking, setPicking] = useState(false);
   const [tried, setTried] = useState(false);
-
-  const total = draft.items.length;
-  const checked = draft.items.filter(item => item.pass !== null).length;
-  const taken = SIDES.filter(side => draft.photos[side]).length;
-  const lacking = tried && checked < total;
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const submit = useAction(async () => {
     if (!van) return setPicking(true);
@@ -61,16 +59,18 @@ const InspectionForm = ({phase, editor, onStartOver, onSubmitted}: Props): React
     });
     if (!fields) {
       vibrate('error');
+      scroller.current?.scrollTo({y: 0});
       return setTried(true);
     }
+    const missing = sidesWithoutPhoto(fields).length;
     const question = {
-      title: t('photos.missing', {count: SIDES.length - taken}),
+      title: t('photos.missing', {count: missing}),
       message: t('photos.why'),
       confirmLabel: t('submit.anyway'),
       cancelLabel: t('submit.goBack'),
     };
     const photosExpected = !cameraDenied && !fields.items.some(isCriticalFailure);
-    if (photosExpected && taken < SIDES.length && !(await confirm(question))) return;
+    if (photosExpected && missing > 0 && !(await confirm(question))) return;
     await enqueue({collection: inspections, id: draft.id, fields, files: photosOf(fields)});
     vibrate('success');
     onSubmitted({...fields, id: draft.id});
@@ -86,16 +86,7 @@ const InspectionForm = ({phase, editor, onStartOver, onSubmitted}: Props): React
       }
       footer={
         <>
-          <ProgressBar share={(checked + taken) / (total + SIDES.length)} />
-          {lacking ? (
-            <Text variant="caption" color="danger" role="alert" center>
-              {t('submit.unchecked', {count: total - checked})}
-            </Text>
-          ) : (
-            <Text variant="caption" center>
-              {t('submit.progress', {checked, total, taken, sides: SIDES.length})}
-            </Text>
-          )}
+          <DraftProgress draft={draft} showGaps={tried} />
           <Button label={t('submit.label')} busy={submit.busy} onPress={submit.run} />
         </>
       }>

@@ -1,7 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SIDES, type Phase, type Side} from '../../../../domain/fleet/inspections';
+import {
+  SIDES,
+  sidesWithoutPhoto,
+  type Phase,
+  type Side,
+} from '../../../../domain/fleet/inspections';
 import {Button, CameraDenied, Icon, IconButton, Photo, Section, Touch} from '../../../Components';
 import VanDrawing from '../../../Components/van/VanDrawing';
 import {radius} from '../../../constant/measures';
@@ -27,7 +32,7 @@ const PhotoSlots = ({editor: {draft, edit}, phase, cameraDenied}: Props): ReactN
   const {t} = useTranslation('inspection');
   const colors = useColors();
   const [firstSide, setFirstSide] = useState<Side>();
-  const missing = SIDES.filter(side => !draft.photos[side]);
+  const missing = sidesWithoutPhoto(draft);
   return (
     <Section title={t(`photos.${phase}`)}>
       {cameraDenied && <CameraDenied />}

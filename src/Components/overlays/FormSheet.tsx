@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 import {useFormState, type FieldValues, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Sheet} from '../../../Components';
-import {useFeedback} from '../../../context/FeedbackContext';
-import {useAction} from '../../../hooks/useAction';
+import {useFeedback} from '../../context/FeedbackContext';
+import {useAction} from '../../hooks/useAction';
+import Banner from '../Banner';
+import Button from '../Button';
+import Sheet from './Sheet';
 
 interface Props<Values extends FieldValues, Output> {
   title: string;
@@ -15,7 +17,7 @@ interface Props<Values extends FieldValues, Output> {
 }
 
 /** A short form in a sheet. It keeps its text after a failure, and asks before losing it. */
-const NoteSheet = <Values extends FieldValues, Output>({
+const FormSheet = <Values extends FieldValues, Output>({
   title,
   form,
   submitLabel,
@@ -55,4 +57,4 @@ const NoteSheet = <Values extends FieldValues, Output>({
   );
 };
 
-export default NoteSheet;
+export default FormSheet;
