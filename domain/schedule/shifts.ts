@@ -11,6 +11,7 @@ export const SHIFT_STATUSES = [
   'completed',
   'unassigned',
 ] as const;
+export const OVERTIME_AFTER_MINUTES = 40 * 60;
 export const USUAL_SHIFT_MINUTES = 10 * 60;
 
 /**

@@ -11,9 +11,7 @@ import {
   type Plan,
   type ScheduleRecords,
 } from './drafts';
-import {shiftMinutes} from './shifts';
-
-const FULL_WEEK_MINUTES = 40 * 60;
+import {OVERTIME_AFTER_MINUTES, shiftMinutes} from './shifts';
 
 type Clash = 'onLeave' | 'askedOff' | 'unavailable';
 
@@ -108,7 +106,7 @@ export function planWeek(
     .map(member => {
       const cells = days.map(count => planCell(member.id, count));
       const minutes = cells.reduce((sum, cell) => sum + cell.minutes, 0);
-      return {id: member.id, member, cells, minutes, overtime: minutes > FULL_WEEK_MINUTES};
+      return {id: member.id, member, cells, minutes, overtime: minutes > OVERTIME_AFTER_MINUTES};
     })
     .filter(({member, cells}) => member.active || cells.some(cell => cell.plan || cell.draft))
     .sort((a, b) => Number(b.member.role === 'driver') - Number(a.member.role === 'driver'));

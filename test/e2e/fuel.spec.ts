@@ -80,6 +80,11 @@ test('Help leads to dispatch, and to fuel with neither signal nor location @flee
   await expectOrder(phone, ['Apex Gas', 'Midtown Diesel', 'Zenith Fuel']);
   await phone.button(/Apex Gas/).click();
   await expect.poll(phone.openedLink).toContain('maps.apple.com/?daddr=41.933900,-87.720400');
+
+  await phone.setLink('good');
+  await phone.button('Back').click();
+  await phone.button('Message dispatch').click();
+  await expect(phone.getByRole('heading', {name: 'Dispatch', exact: true})).toBeVisible();
 });
 
 test('stations edited in the panel reach a driver’s list @fleet', async ({

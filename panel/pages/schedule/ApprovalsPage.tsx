@@ -27,6 +27,7 @@ const ApprovalsPage = (): ReactNode => {
         <SegmentedControl<ApprovalView>
           aria-label={t('titles.approvals')}
           color="brand"
+          bg="var(--card)"
           value={view}
           onChange={setView}
           data={APPROVAL_VIEWS.map(value => ({

@@ -38,6 +38,7 @@ const WeekGrid = ({source, picker}: Props): ReactNode => {
           <SegmentedControl<Filter>
             aria-label={t('builder.show')}
             color="brand"
+            bg="var(--card)"
             value={filter}
             onChange={setFilter}
             data={FILTERS.map(value => ({

@@ -1,5 +1,5 @@
 import type {Area} from '../../Navigations/area';
-import DailyRefresh from './components/DailyRefresh';
+import SaveStations from './components/SaveStations';
 import FuelStationsScreen from './FuelStationsScreen';
 
 export interface FuelRoutes {
@@ -19,5 +19,5 @@ export const fuelArea: Area = {
       shown: ({can}) => can('readOwn', 'fuel'),
     },
   ],
-  slots: {companion: DailyRefresh},
+  slots: {companion: SaveStations},
 };

@@ -4,15 +4,13 @@ import {StyleSheet} from 'react-native';
 import {dispatchChannelIdOf} from '../../../../domain/chat/channels';
 import {Button, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
-import {useDevice} from '../../../context/DeviceContext';
-import {useFeedback} from '../../../context/FeedbackContext';
+import {useDial} from '../../../hooks/useDial';
 import {useNavigate} from '../../../Navigations/useNavigate';
 
 const ReachDispatch = (): ReactNode => {
   const {t} = useTranslation('help');
   const {org, can} = useCompany();
-  const {links} = useDevice();
-  const {toast} = useFeedback();
+  const dial = useDial();
   const navigate = useNavigate();
   const number = org.dispatchPhone;
   return (
@@ -23,9 +21,7 @@ const ReachDispatch = (): ReactNode => {
           icon="call-outline"
           label={t('call')}
           style={styles.button}
-          onPress={() =>
-            links.open(`tel:${number}`).catch(() => toast(t('cannotCall', {number}), 'danger'))
-          }
+          onPress={() => dial(number)}
         />
       ) : null}
       {can('writeOwn', 'chat') && (

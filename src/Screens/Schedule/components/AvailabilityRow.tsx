@@ -76,7 +76,14 @@ const AvailabilityRow = ({date, value, booked, disabled, onChange}: Props): Reac
 
 const styles = StyleSheet.create({
   day: {width: 46, marginRight: 2},
-  choice: {flex: 1, alignItems: 'center', gap: 2, borderWidth: 1, borderRadius: 10},
+  choice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    borderWidth: 1,
+    borderRadius: 10,
+  },
 });
 
 export default AvailabilityRow;
