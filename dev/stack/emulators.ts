@@ -9,7 +9,6 @@ import {
   writeFileSync,
 } from 'node:fs';
 import {resolve as absolute} from 'node:path';
-import {setTimeout} from 'node:timers';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {context} from 'esbuild';
 import config from '../../firebase.dev.json';
@@ -53,8 +52,11 @@ export async function startEmulators(onExit: OnExit): Promise<void> {
   await requireFreePorts(emulatorPorts);
   mkdirSync(SCRATCH, {recursive: true});
   joinRules();
-  const rejoin = setTimeout(joinRules, 500);
-  watch('rules', () => rejoin.refresh());
+  let rejoin: ReturnType<typeof setTimeout>;
+  watch('rules', () => {
+    clearTimeout(rejoin);
+    rejoin = setTimeout(joinRules, 500);
+  });
 
   const bundler = await context(
     functionsBundle('dev/functions/index.ts', 'dev/functions/lib/index.js'),

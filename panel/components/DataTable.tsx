@@ -1,5 +1,5 @@
 import {ActionIcon, Group, Paper, Table, Text, VisuallyHidden} from '@mantine/core';
-import {useState, type ReactNode} from 'react';
+import {useState, type CSSProperties, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoChevronBack, IoChevronForward} from 'react-icons/io5';
 
@@ -9,6 +9,8 @@ export interface Column<Row> {
   /** Shown in place of the title; null leaves the title to screen readers. */
   heading?: ReactNode;
   numeric?: boolean;
+  /** Stays in view while the others scroll sideways. */
+  sticky?: boolean;
   width?: number;
 }
 
@@ -22,6 +24,8 @@ interface Props<Row> {
   /** Scrolls the rows under a head that stays in view. */
   maxHeight?: string;
 }
+
+const pinned = (background: string): CSSProperties => ({position: 'sticky', left: 0, background});
 
 const DataTable = <Row extends {id: string}>({
   label,
@@ -65,7 +69,13 @@ const DataTable = <Row extends {id: string}>({
           <Table.Thead bg="var(--inset)" pos="sticky" top={0} style={{zIndex: 1}}>
             <Table.Tr>
               {columns.map((column, index) => (
-                <Table.Th key={index} w={column.width} ta={align(column)} c="dimmed" fz={13}>
+                <Table.Th
+                  key={index}
+                  w={column.width}
+                  style={column.sticky ? pinned('var(--inset)') : undefined}
+                  ta={align(column)}
+                  c="dimmed"
+                  fz={13}>
                   {column.heading === null ? (
                     <VisuallyHidden>{column.title}</VisuallyHidden>
                   ) : (
@@ -79,7 +89,10 @@ const DataTable = <Row extends {id: string}>({
             {shown.map(row => (
               <Table.Tr key={row.id}>
                 {columns.map((column, index) => (
-                  <Table.Td key={index} ta={align(column)}>
+                  <Table.Td
+                    key={index}
+                    style={column.sticky ? pinned('var(--card)') : undefined}
+                    ta={align(column)}>
                     {column.cell(row)}
                   </Table.Td>
                 ))}
