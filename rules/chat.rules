@@ -57,7 +57,7 @@ match /channels/{channelId}/messages/{id} {
 match /cursors/{id} {
   function isWellFormed(cursor) {
     return id == cursor.memberId + '_' + cursor.channelId
-      && cursor.readUpTo is number
+      && cursor.readUpTo >= 0
       && cursor.readUpTo <= request.time.toMillis()
       && cursor.muted is bool
       && isMyName(cursor.orgId, cursor.readerName);

@@ -1,3 +1,6 @@
 import type {ServerArea} from '../core/area';
+import {remindOfPolicyHandler, sendAnnouncementHandler} from './handlers';
 
-export const announcementsArea: ServerArea = {};
+export const announcementsArea: ServerArea = {
+  handlers: [sendAnnouncementHandler, remindOfPolicyHandler],
+};

@@ -1,3 +1,7 @@
 import type {ServerArea} from '../core/area';
+import {archiveDocumentHandler, publishDocumentHandler} from './publish';
+import {reserveDocumentFileHandler} from './pdfs';
 
-export const documentsArea: ServerArea = {};
+export const documentsArea: ServerArea = {
+  handlers: [reserveDocumentFileHandler, publishDocumentHandler, archiveDocumentHandler],
+};
