@@ -6,6 +6,9 @@ import mark from '../mark.svg';
 /** The ways out of the current step, shown under its card. */
 export const ExitsContext = createContext<ReactNode>(null);
 
+const circle = (corner: string, radius: number): string =>
+  `radial-gradient(circle at ${corner}, color-mix(in srgb, var(--accent) 8%, transparent) ${radius}px, transparent ${radius + 1}px)`;
+
 interface Props {
   title: string;
   summary?: string;
@@ -20,7 +23,7 @@ const Doorway = ({title, summary, children}: Props): ReactNode => {
       component="main"
       mih="100vh"
       p="md"
-      bg="radial-gradient(circle at 100% 0, var(--divider) 300px, transparent 301px), radial-gradient(circle at 0 100%, var(--divider) 220px, transparent 221px)">
+      bg={`${circle('100% 0', 300)}, ${circle('0 100%', 220)}`}>
       <Stack w={460} maw="100%">
         <Group justify="center" gap="sm">
           <img src={mark} alt="" width={40} height={40} />

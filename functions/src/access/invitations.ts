@@ -31,8 +31,11 @@ export const invitationHandlers: Handler[] = [
   }),
 
   handleInSteps(listNewcomers, async ({server, org, read}) => {
-    const everyone = (await activeMembers(read)).map(({userId}) => ({uid: userId}));
-    return (await findUsers(server, everyone))
+    // Someone with a pinned factor has signed in, so Auth needn't be asked.
+    const unsure = (await activeMembers(read))
+      .filter(({factorId}) => factorId === null)
+      .map(({userId}) => ({uid: userId}));
+    return (await findUsers(server, unsure))
       .filter(({metadata}) => !metadata.lastSignInTime)
       .map(({uid}) => memberIdOf(org.id, uid));
   }),

@@ -1,4 +1,4 @@
-import {Checkbox, Drawer, NativeSelect, SimpleGrid, TagsInput} from '@mantine/core';
+import {Checkbox, Drawer, NativeSelect, SimpleGrid, TagsInput, TextInput} from '@mantine/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {addPerson, savePerson} from '../../../domain/access/callables';
@@ -56,7 +56,7 @@ const PersonForm = ({
     if (invites) await invite.run([memberId]);
   }
 
-  async function save({id, role, phoneHidden}: Person, details: PersonDetails): Promise<void> {
+  async function save({id, role}: Person, details: PersonDetails): Promise<void> {
     const question = {
       title: t('person.roleQuestion', {
         name: details.displayName,
@@ -66,7 +66,12 @@ const PersonForm = ({
       confirmLabel: t('person.changeRole'),
     };
     if (details.role !== role && !(await confirm(question))) return;
-    await call(savePerson, {...details, memberId: id, ...(phoneHidden && {phone: undefined})});
+    const samePhone = details.phone === form.formState.defaultValues?.phone;
+    await call(savePerson, {
+      ...details,
+      memberId: id,
+      phone: samePhone ? undefined : details.phone,
+    });
     toast(t('common:saved'));
     onClose();
   }
@@ -79,15 +84,24 @@ const PersonForm = ({
         onSubmit={details => (person ? save(person, details) : add(details))}
         onCancel={close}>
         <FormText control={control} name="displayName" label={t('person.name')} />
-        <FormText
-          control={control}
-          name="email"
-          type="email"
-          autoComplete="off"
-          label={t('person.email')}
-          description={t(person ? 'person.emailFixed' : 'person.emailHint')}
-          disabled={person !== undefined}
-        />
+        {person ? (
+          <TextInput
+            readOnly
+            variant="filled"
+            label={t('person.email')}
+            description={t('person.emailFixed')}
+            value={person.email}
+          />
+        ) : (
+          <FormText
+            control={control}
+            name="email"
+            type="email"
+            autoComplete="off"
+            label={t('person.email')}
+            description={t('person.emailHint')}
+          />
+        )}
         <FormValue control={control} name="role">
           {bound => (
             <NativeSelect
@@ -136,7 +150,6 @@ const PersonForm = ({
   );
 };
 
-/** The form waits for the phone number, or saving it would erase one that hadn't loaded. */
 const PersonDrawer = (props: Props): ReactNode => {
   const {person, onClose} = props;
   const phone = useRecord(phones, person?.phoneHidden ? null : person?.id);

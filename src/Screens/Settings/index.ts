@@ -1,4 +1,5 @@
 import type {Area} from '../../Navigations/area';
+import SettingsButton from './components/SettingsButton';
 import SettingsScreen from './SettingsScreen';
 
 export interface SettingsRoutes {
@@ -7,6 +8,7 @@ export interface SettingsRoutes {
 
 export const settingsArea: Area = {
   screens: {Settings: SettingsScreen},
+  slots: {headerAction: SettingsButton},
   destinations: [
     {
       screen: 'Settings',

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   // iOS passes no touch to a view that is any fainter.
-  unseen: {opacity: 0.02, color: 'transparent'},
+  unseen: {opacity: 0.02, color: 'transparent', outlineWidth: 0, outlineStyle: 'solid'},
 });
 
 export default CodeForm;

@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInputProps} from 'react-native';
-import {Banner, Button, FormText, IconTile, Stack, Text, type IconName} from '../../../Components';
-import type {FieldName} from '../../../hooks/account/signInSteps';
+import {Banner, Button, IconTile, Stack, Text, type IconName} from '../../../Components';
 import {useSignInForm} from '../../../hooks/account/useSignInForm';
 import {useAction} from '../../../hooks/useAction';
 import type {FormPrompt} from '../../../services/account/prompt';
+import AnswerField from './AnswerField';
 import Footnote from './Footnote';
 import Headline from './Headline';
 import UnlockCard from './UnlockCard';
@@ -18,13 +17,6 @@ const ICONS: Record<FormPrompt['step'], IconName> = {
   confirmEmail: 'mail-open-outline',
   newPassword: 'key-outline',
   recover: 'help-buoy-outline',
-};
-
-const INPUTS: Record<FieldName, TextInputProps> = {
-  email: {inputMode: 'email', autoComplete: 'username'},
-  password: {secureTextEntry: true, autoComplete: 'current-password'},
-  newPassword: {secureTextEntry: true, autoComplete: 'new-password'},
-  recoveryCode: {autoCapitalize: 'characters', autoComplete: 'off', placeholder: 'XXXXX-XXXXX'},
 };
 
 const FormStep = ({prompt}: {prompt: FormPrompt}): ReactNode => {
@@ -45,17 +37,12 @@ const FormStep = ({prompt}: {prompt: FormPrompt}): ReactNode => {
         </Stack>
       </Stack>
       {fields.map((name, index) => (
-        <FormText
+        <AnswerField
           key={name}
           control={form.control}
           name={name}
-          label={t(`signIn.${name}`)}
-          autoCapitalize="none"
-          autoCorrect={false}
           autoFocus={index === 0 && prompt.step !== 'email'}
-          enterKeyHint="go"
           onSubmitEditing={send.run}
-          {...INPUTS[name]}
         />
       ))}
       <Banner tone="danger" message={send.error} />

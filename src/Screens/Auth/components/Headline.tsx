@@ -9,7 +9,7 @@ import VanArt from './VanArt';
 const Headline = (): ReactNode => {
   const {t} = useTranslation('access');
   const {width, height} = useWindowDimensions();
-  const variant = width < 360 ? 'title' : 'headline';
+  const variant = width < 390 ? 'title' : 'headline';
   if (useKeyboardShown()) return null;
   return (
     <Stack row style={{paddingVertical: height < 700 ? 0 : 32}}>
@@ -20,7 +20,7 @@ const Headline = (): ReactNode => {
           {t('signIn.headlineAccent')}
         </Text>
       </Text>
-      <VanArt width={Math.min(width * 0.34, 170)} />
+      <VanArt width={Math.min(width * 0.31, 170)} />
     </Stack>
   );
 };

@@ -45,8 +45,8 @@ const SaveCodesStep = ({issue}: {issue(): Promise<string[]>}): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  box: {flexGrow: 1, minWidth: '48%', paddingVertical: 10, borderRadius: radius.tag},
-  spaced: {letterSpacing: 0.8},
+  box: {flexGrow: 1, flexBasis: '46%', paddingVertical: 10, borderRadius: radius.tag},
+  spaced: {letterSpacing: 0.5},
 });
 
 export default SaveCodesStep;

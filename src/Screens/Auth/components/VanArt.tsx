@@ -7,7 +7,7 @@ const VanArt = ({width}: {width: number}): ReactNode => {
   const colors = useColors();
   return (
     <Svg width={width} height={width * 0.8} viewBox="0 0 150 120" aria-hidden>
-      <Circle cx={108} cy={30} r={20} fill={colors.cautionTint} />
+      <Circle cx={108} cy={30} r={20} fill={colors.accent} opacity={0.25} />
       <G fill="none" strokeWidth={4} strokeLinecap="round">
         <Path d="M8 106H144" stroke={colors.divider} />
         <Path d="M8 52H18M2 66H18M10 80H18" stroke={colors.accent} />
