@@ -6,7 +6,7 @@ import type {Shift} from '../schedule/shifts';
 import type {Seat} from './booking';
 import {isCalledOut} from './callOuts';
 import type {Route} from './routes';
-import {routesOpenToSpares, spareVans} from './spareVan';
+import {isRoadworthy, routesOpenToSpares, spareVans} from './spareVan';
 
 export const CHECKS = ['seen', 'van', 'inspected', 'clockedIn'] as const;
 export type Checks = Record<(typeof CHECKS)[number], boolean>;
@@ -82,7 +82,7 @@ export function routeStatuses(day: DayRecords, phase: DayPhase): RouteStatus[] {
     const preRoute = van?.lastPreRoute;
     const checks: Checks = {
       seen: driver !== null && route.seenById === driver.id,
-      van: van !== null,
+      van: judgesVans ? isRoadworthy(van) : van !== null,
       inspected: preRoute?.date === route.date && preRoute.memberId === route.memberId,
       clockedIn: shift !== null && shift.clockedInAt !== null,
     };

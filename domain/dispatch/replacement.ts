@@ -1,9 +1,9 @@
 import {compareText, searchable} from '../core/text';
+import {MINUTE} from '../core/time';
 import {isWorking, shiftMinutes, type Shift} from '../schedule/shifts';
+import {FULL_WEEK} from '../timeclock/hours';
 import {absenceOf, isOnRoster, workingShiftOf, type Absence, type PersonDay} from './personDay';
 import type {Route} from './routes';
-
-const OVERTIME_AFTER_MINUTES = 40 * 60;
 
 /** The work that a call-out leaves. */
 export interface Vacancy {
@@ -94,7 +94,7 @@ export function rankCandidates(
       const candidate = {
         ...person,
         weekMinutes,
-        overtime: weekMinutes + added > OVERTIME_AFTER_MINUTES,
+        overtime: (weekMinutes + added) * MINUTE > FULL_WEEK,
         qualified: isQualified(qualifications.get(person.id) ?? [], vanType),
       };
       return {candidate, penalties: penaltiesOf(candidate)};

@@ -58,6 +58,8 @@ test('a driver calls out: refused offline, then sent and undone @dispatch', asyn
   await phone.button("Can't make your shift?").click();
   await choose(phone, 'No ride');
   await phone.getByLabel('Note (optional)').fill('Flat tire');
+  await phone.answer('Close');
+  await phone.answer('Keep editing');
 
   await phone.setLink('airplane');
   await expect(phone.button('Call dispatch')).toBeVisible();
@@ -104,6 +106,7 @@ test('the roster calls drivers, and the slower of two dispatchers is told who co
   expect(await slow.openedLink()).toBe('tel:+13125550142');
   await expect(card(slow, 'Carl Chen')).toContainText('Number hidden');
   await expect(slow.button('Call Carl Chen')).toBeHidden();
+  await expect(slow.button('Message Carl Chen')).toBeVisible();
   await slow.getByRole('searchbox').fill('zoe');
   await expect(card(slow, 'Carl Chen')).toBeHidden();
   await expect(card(slow, 'Zoë Zamora')).toBeVisible();

@@ -5,6 +5,7 @@ import {notifications, pushPreferences} from '../../domain/notifications/records
 import {createTeam} from '../support/team';
 import {expect, test} from './support/fixtures';
 import {expectPush, pushesOn, tapPush, untilRegistered} from './support/push';
+import {openSettings, signOut} from './support/signIn';
 
 const notify = ({company, driver}, code, topic = 'dispatch') =>
   company.change(change =>
@@ -68,11 +69,8 @@ test('a muted topic and a sign-out made offline stop pushes @dispatch', async ({
 
   await phone.setLink('airplane');
   await phone.reload();
-  await phone.openTab('Work');
-  await phone.button('Settings').last().click();
-  await phone.button('Sign out').click();
-  await phone.answer('Sign out');
-  await expect(phone.getByLabel('Work email')).toBeVisible();
+  await openSettings(phone);
+  await signOut(phone);
   await phone.reload();
   await untilRegistered(company, driver);
   await phone.setLink('good');

@@ -4,7 +4,7 @@ import {absenceOf} from '../../../domain/dispatch/personDay';
 import {handle} from '../core/handlers';
 import {routeAsSeen, swapPartner} from './booking';
 import {coverShift, ensureRouteShift, giveRoute} from './handOver';
-import {personOn} from './lookups';
+import {clockInOn, personOn} from './lookups';
 import {tellDriver} from './tell';
 
 export const assignDriverHandler = handle(assignDriver, async call => {
@@ -35,7 +35,7 @@ export const assignDriverHandler = handle(assignDriver, async call => {
   if (outgoing?.shift?.status === 'called_out' && outgoing.routes.length === 1) {
     return coverShift(call, {shift: outgoing.shift, routes: [route]}, incoming);
   }
-  ensureRouteShift(change, incoming, route);
+  ensureRouteShift(change, incoming, route, await clockInOn(change, call.org, date, incoming.id));
   await (partner && trading
     ? tellDriver(call, trading.id, 'dispatch:notices.routeGiven', {code: partner.code, date})
     : tellDriver(call, route.memberId, 'dispatch:notices.routeTaken', {code, date}));

@@ -5,6 +5,7 @@ import {byHand} from '../../../domain/dispatch/routeDetails';
 import {routes, type Route} from '../../../domain/dispatch/routes';
 import {newShift, shifts} from '../../../domain/schedule/shifts';
 import type {Change} from '../core/change';
+import {clockInOn} from './lookups';
 import {tellDriver, type DispatchCall} from './tell';
 
 const START_OF_UNTIMED_ROUTE = '09:00';
@@ -13,10 +14,12 @@ export function ensureRouteShift(
   change: Change,
   person: PersonDay,
   route: Pick<Route, 'date' | 'standUpTime'>,
+  clockedInAt: number | null = null,
 ): void {
   const own = workingShiftOf(person);
   const start = route.standUpTime ?? START_OF_UNTIMED_ROUTE;
-  if (!own) change.set(shifts, newShift({memberId: person.id, date: route.date, start}));
+  if (!own)
+    change.set(shifts, newShift({memberId: person.id, date: route.date, start, clockedInAt}));
   else if (own.kind !== 'route') change.update(shifts, own.id, {kind: 'route'});
 }
 
@@ -34,15 +37,13 @@ export async function coverShift(
   {shift, routes: moved}: Vacancy,
   cover: PersonDay,
 ): Promise<void> {
-  const {change} = call;
+  const {change, org} = call;
   const {date, start, end} = shift;
   const own = workingShiftOf(cover);
+  const clockedInAt = own?.clockedInAt ?? (await clockInOn(change, org, date, cover.id));
   const kind = moved.length > 0 ? 'route' : shift.kind;
   change.update(shifts, shift.id, {status: 'replaced', replacedById: cover.id});
-  change.set(
-    shifts,
-    newShift({...own, memberId: cover.id, date, start, end, kind, status: 'scheduled'}),
-  );
+  change.set(shifts, newShift({memberId: cover.id, date, start, end, kind, clockedInAt}));
   if (await change.get(callOuts, shift.id)) {
     change.update(callOuts, shift.id, {
       movedRouteIds: moved.map(route => route.id),

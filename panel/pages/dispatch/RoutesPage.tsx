@@ -69,15 +69,16 @@ const RoutesPage = (): ReactNode => {
             <Chip
               key={each.name}
               type="radio"
+              variant="outline"
               name="view"
               checked={each === view}
               onChange={() => setView(each)}>
-              {t(`panel.views.${each.name}`)} {statuses.filter(each.shows).length}
+              {t(`panel.views.${each.name}`)} ({statuses.filter(each.shows).length})
             </Chip>
           ))}
           <TextInput
             type="search"
-            w={220}
+            w={240}
             aria-label={t('searchRoutes')}
             placeholder={t('searchRoutes')}
             leftSection={<IoSearchOutline />}

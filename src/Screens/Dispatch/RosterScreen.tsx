@@ -35,7 +35,7 @@ const Roster = ({day}: {day: Day}): ReactNode => {
   const sought = searchable(search);
   const options = (['all', ...ROSTER_GROUPS] as const).map(value => ({
     value,
-    label: `${t(`roster.groups.${value}`)} ${groups.get(value)?.length ?? 0}`,
+    label: `${t(`roster.groups.${value}`)} (${groups.get(value)?.length ?? 0})`,
   }));
   const nobody = drivers.length > 0 ? 'noMatch' : 'empty';
 

@@ -12,6 +12,7 @@ type SectionName = 'callOuts' | 'blocked' | 'openExtras' | 'standby' | 'unrouted
 
 export type BoardRow = {id: string} & (
   | {kind: 'section'; name: SectionName; count: number}
+  | {kind: 'spares'; count: number}
   | {kind: 'wave'; wave: Wave}
   | {kind: 'callOut'; callOut: DayCallOut}
   | {kind: 'route'; status: RouteStatus}
@@ -39,6 +40,7 @@ export function boardRows(
   search: string,
 ): BoardRow[] {
   const {blocked, openExtras, waves} = arrangeBoard(day.statuses);
+  const spares = day.statuses.filter(status => status.spare).length;
   const routed = new Set(day.routes.flatMap(route => [route.memberId, ...route.helperIds]));
   const isNamed = ({memberId}: Shift): boolean =>
     !search || matchesSearch(day.nameOf(memberId), search);
@@ -62,6 +64,10 @@ export function boardRows(
 
   return [
     ...alsoIn('notReady', section('callOuts', callOutRows('called_out'))),
+    ...alsoIn(
+      'notReady',
+      spares > 1 && !search ? [{kind: 'spares', id: 'spares', count: spares}] : [],
+    ),
     ...section('blocked', routeRows(blocked)),
     ...section('openExtras', routeRows(openExtras)),
     ...waves.flatMap(wave =>

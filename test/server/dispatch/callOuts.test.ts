@@ -1,3 +1,4 @@
+import {instantOf} from '../../../domain/core/time';
 import {
   assignDriver,
   callOut,
@@ -9,6 +10,8 @@ import {availability} from '../../../domain/schedule/availability';
 import {decideTimeOff, requestTimeOff} from '../../../domain/schedule/callables';
 import {newShift, shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {timeOffRequests} from '../../../domain/schedule/timeOff';
+import {getPoster} from '../../../domain/timeclock/callables';
+import {punchDay} from '../../support/punching';
 import {createStation, outcomeOf, outcomesOf} from './support';
 
 let station, company, dispatcher, driver, colleague, date, route;
@@ -75,6 +78,16 @@ describe('a call-out @dispatch', () => {
     expect(
       await outcomesOf([colleague, away, driver].map(cover => replace(driver, cover))),
     ).toEqual(['calledOut', 'onLeave', 'unavailable']);
+  });
+
+  test('shows as clocked in a replacement who scanned before they had a shift', async () => {
+    const {value: code} = await station.dispatch(getPoster, {});
+    await punchDay(company, colleague, {date, code}, {in: '00:00'});
+    await markOut(driver);
+    await replace(driver, colleague);
+    expect((await station.shiftOf(colleague)).clockedInAt).toBe(
+      instantOf(date, '00:00', company.timezone),
+    );
   });
 
   test('needs a shift', async () => {

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -25,6 +25,7 @@ import BoardSummary from './BoardSummary';
 import CallOutCard from './CallOutCard';
 import CallOutSheet from './CallOutSheet';
 import RouteCard from './RouteCard';
+import SpareVansButton from './SpareVansButton';
 import WaveHeading from './WaveHeading';
 
 const BoardList = ({day}: {day: Day}): ReactNode => {
@@ -36,10 +37,10 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
   const [view, setView] = useState<BoardView>('all');
   const [search, setSearch] = useState<string | null>(null);
   const [coveringId, setCoveringId] = useState<string>();
-  const sought = useDeferredValue(search);
+  const shownView = search === null ? view : 'all';
   const rows = useMemo(
-    () => boardRows(day, callOuts, sought === null ? view : 'all', sought ?? ''),
-    [day, callOuts, view, sought],
+    () => boardRows(day, callOuts, shownView, search ?? ''),
+    [day, callOuts, shownView, search],
   );
 
   function renderRow(row: BoardRow): ReactNode {
@@ -55,6 +56,8 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
             }
           />
         );
+      case 'spares':
+        return <SpareVansButton date={day.date} count={row.count} />;
       case 'wave':
         return <WaveHeading date={day.date} wave={row.wave} />;
       case 'route':
@@ -88,7 +91,7 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
     label: t('titles.addRoute'),
     onPress: () => navigate.to('RouteForm', {date: day.date}),
   };
-  const nothing = sought ? 'search' : sought === null ? view : 'all';
+  const nothing = search ? 'search' : shownView;
   return (
     <>
       <List

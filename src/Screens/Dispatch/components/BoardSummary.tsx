@@ -6,7 +6,6 @@ import {timeOffRequests} from '../../../../domain/schedule/timeOff';
 import {Button, Stack, StatTile} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useList} from '../../../hooks/data/useList';
-import {useSpareVans} from '../../../hooks/dispatch/useBooking';
 import type {Day} from '../../../hooks/dispatch/useDay';
 import {useNavigate} from '../../../Navigations/useNavigate';
 
@@ -16,7 +15,6 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
   const {t} = useTranslation('dispatch');
   const {can, today} = useCompany();
   const navigate = useNavigate();
-  const giveVans = useSpareVans(date);
   const approves = can('readAll', 'timeOff');
   const waiting =
     useList(
@@ -30,7 +28,6 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
     ).data?.length ?? 0;
   const open = statuses.filter(needsDriver).length;
   const calledOut = shifts.filter(shift => shift.status === 'called_out').length;
-  const spares = statuses.filter(status => status.spare).length;
   return (
     <Stack>
       <Stack row align="stretch">
@@ -73,16 +70,6 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
           />
         )}
       </Stack>
-      {spares > 1 && can('writeAll', 'dispatch') && (
-        <Button
-          look="outline"
-          compact
-          icon="bus-outline"
-          label={t('spares.giveAll', {count: spares})}
-          busy={giveVans.busy}
-          onPress={giveVans.run}
-        />
-      )}
     </Stack>
   );
 };

@@ -8,28 +8,23 @@ import {useCall} from '../../../hooks/data/useCall';
 import {useAction} from '../../../hooks/useAction';
 import {useFormat} from '../../../hooks/useFormat';
 import {useOnline} from '../../../hooks/useOnline';
-import {useSchemaForm} from '../../../hooks/useSchemaForm';
+import type {CallOutFields} from '../hooks/useCallOutForm';
 import CallDispatchButton from './CallDispatchButton';
 
 interface Props {
-  memberId: string;
-  /** The shifts to choose from. With several, none is assumed. */
+  form: CallOutFields;
   dates: string[];
   onSent?(): void;
 }
 
-const CallOutForm = ({memberId, dates, onSent}: Props): ReactNode => {
+const CallOutForm = ({form, dates, onSent}: Props): ReactNode => {
   const {t} = useTranslation(['dispatch', 'common']);
   const {me, today} = useCompany();
   const format = useFormat();
   const online = useOnline();
   const call = useCall();
-  const own = memberId === me.id;
-  const {control, handleSubmit} = useSchemaForm(callOut.input, {
-    memberId,
-    date: dates.length === 1 ? dates[0] : undefined,
-    note: '',
-  });
+  const {control, handleSubmit} = form;
+  const own = form.getValues('memberId') === me.id;
   const submit = handleSubmit(async values => {
     await call(callOut, values);
     onSent?.();

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Sheet} from '../../../Components';
 import type {Day} from '../../../hooks/dispatch/useDay';
+import {useCallOutForm} from '../hooks/useCallOutForm';
 import CallOutForm from './CallOutForm';
 import Candidates from './Candidates';
 
@@ -16,10 +17,11 @@ const CallOutSheet = ({day, memberId, onClose}: Props): ReactNode => {
   const {t} = useTranslation('dispatch');
   const shift = day.shifts.find(each => each.memberId === memberId);
   const name = day.nameOf(memberId);
+  const {form, close} = useCallOutForm(memberId, [day.date], onClose);
   const logging = shift?.status === 'scheduled';
 
   function step(): ReactNode {
-    if (logging) return <CallOutForm memberId={memberId} dates={[day.date]} />;
+    if (logging) return <CallOutForm form={form} dates={[day.date]} />;
     if (shift?.status === 'called_out')
       return <Candidates day={day} shift={shift} onCovered={onClose} />;
     return shift?.replacedById ? (
@@ -32,7 +34,7 @@ const CallOutSheet = ({day, memberId, onClose}: Props): ReactNode => {
     <Sheet
       title={t(logging ? 'callOut.of' : 'cover.title', {name})}
       holdsInput={logging}
-      onClose={onClose}>
+      onClose={logging ? close : onClose}>
       {step()}
     </Sheet>
   );

@@ -3,20 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {compareText} from '../../../../domain/core/text';
 import {addDays} from '../../../../domain/core/time';
 import {isCalledOut, isOver} from '../../../../domain/dispatch/callOuts';
-import {Button, Card, IconTile, Sheet, Stack, Text} from '../../../Components';
+import {Button, Card, IconTile, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
-import {useFeedback} from '../../../context/FeedbackContext';
 import {useMyWork} from '../../../hooks/data/useMyWork';
 import {useNow} from '../../../hooks/useNow';
 import {useRouteSeen} from '../hooks/useRouteSeen';
-import CallOutForm from './CallOutForm';
+import MyCallOutSheet from './MyCallOutSheet';
 import UndoButton from './UndoButton';
 
 /** On Today: call out of today's or tomorrow's shift, and follow or undo it. */
 const MyCallOut = (): ReactNode => {
   const {t} = useTranslation('dispatch');
-  const {me, org, today} = useCompany();
-  const {toast} = useFeedback();
+  const {org, today} = useCompany();
   const now = useNow();
   const work = useMyWork().data;
   const [choices, setChoices] = useState<string[]>();
@@ -26,7 +24,6 @@ const MyCallOut = (): ReactNode => {
     .filter(shift => shift.date <= addDays(today, 1) && !isOver(shift, now, org.timezone))
     .sort((a, b) => compareText(a.date, b.date));
   const dates = near.filter(shift => shift.status === 'scheduled').map(shift => shift.date);
-  const close = (): void => setChoices(undefined);
 
   return (
     <>
@@ -64,18 +61,7 @@ const MyCallOut = (): ReactNode => {
           onPress={() => setChoices(dates)}
         />
       )}
-      {choices && (
-        <Sheet title={t('mine.title')} holdsInput onClose={close}>
-          <CallOutForm
-            memberId={me.id}
-            dates={choices}
-            onSent={() => {
-              close();
-              toast(t('mine.sent'));
-            }}
-          />
-        </Sheet>
-      )}
+      {choices && <MyCallOutSheet dates={choices} onClose={() => setChoices(undefined)} />}
     </>
   );
 };

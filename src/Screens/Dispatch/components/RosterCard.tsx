@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {directChannelIdOf} from '../../../../domain/chat/channels';
 import {codesOf} from '../../../../domain/dispatch/booking';
 import {
   absenceOf,
@@ -8,7 +9,9 @@ import {
   type PersonDay,
 } from '../../../../domain/dispatch/personDay';
 import {Avatar, Card, IconButton, Pill, Stack, Text} from '../../../Components';
+import {useCompany} from '../../../context/CompanyContext';
 import {useFormat} from '../../../hooks/useFormat';
+import {useNavigate} from '../../../Navigations/useNavigate';
 import CallButton from './CallButton';
 
 const TONES = {
@@ -28,8 +31,10 @@ interface Props {
 
 const RosterCard = ({person, number, onCallOut}: Props): ReactNode => {
   const {t} = useTranslation('dispatch');
+  const {scope, can} = useCompany();
   const format = useFormat();
-  const {displayName: name, phoneHidden} = person.member;
+  const navigate = useNavigate();
+  const {displayName: name, phoneHidden, userId} = person.member;
   const absence = absenceOf(person);
   const shift = workingShiftOf(person);
   const facts = [
@@ -59,6 +64,19 @@ const RosterCard = ({person, number, onCallOut}: Props): ReactNode => {
             />
           )}
           <CallButton name={name} number={number} />
+          {!number && userId !== scope.uid && can('writeOwn', 'chat') && (
+            <IconButton
+              icon="chatbubble-outline"
+              color="accent"
+              fill="accentTint"
+              label={t('roster.message', {name})}
+              onPress={() =>
+                navigate.to('Thread', {
+                  channelId: directChannelIdOf(scope.orgId, scope.uid, userId),
+                })
+              }
+            />
+          )}
         </Stack>
       </Stack>
     </Card>
