@@ -101,6 +101,9 @@ test('stations edited in the panel reach a driver’s list @fleet', async ({
   await panel.button('Add fuel station').click();
   await panel.getByLabel('Name').fill('Yard Pump');
   await panel.getByLabel('Latitude').fill('141');
+  await panel.answer('Cancel');
+  await panel.button('Keep editing').click();
+  await expect(panel.getByRole('dialog')).toHaveCount(1);
   await panel.answer('Save');
   await expect(panel.text('Enter 90 or less.')).toBeVisible();
   await expect(panel.text('This is required.')).toBeVisible();
