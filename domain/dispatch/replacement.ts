@@ -1,7 +1,5 @@
 import {compareText, searchable} from '../core/text';
-import {MINUTE} from '../core/time';
-import {isWorking, shiftMinutes, type Shift} from '../schedule/shifts';
-import {FULL_WEEK} from '../timeclock/hours';
+import {isWorking, OVERTIME_AFTER_MINUTES, shiftMinutes, type Shift} from '../schedule/shifts';
 import {absenceOf, isOnRoster, workingShiftOf, type Absence, type PersonDay} from './personDay';
 import type {Route} from './routes';
 
@@ -94,7 +92,7 @@ export function rankCandidates(
       const candidate = {
         ...person,
         weekMinutes,
-        overtime: (weekMinutes + added) * MINUTE > FULL_WEEK,
+        overtime: weekMinutes + added > OVERTIME_AFTER_MINUTES,
         qualified: isQualified(qualifications.get(person.id) ?? [], vanType),
       };
       return {candidate, penalties: penaltiesOf(candidate)};
