@@ -1,3 +1,4 @@
+import {members} from '../../domain/access/records';
 import {addDays, HOUR} from '../../domain/core/time';
 import {inspect, markOn, photosFrom} from '../support/inspections';
 import {expect, test} from './support/fixtures';
@@ -146,4 +147,23 @@ test('damage is traced, printed for a claim, and leaves the diagram once repaire
   await office.getByRole('radio', {name: 'Damage'}).click();
   await expect(office.button(/Deep scrape/)).toHaveText([/Panel repainted/]);
   await expect(office.text('Known damage')).toBeHidden();
+});
+
+test('an inspection that arrives after a deactivation waits for review @fleet', async ({
+  team,
+  openPhone,
+}) => {
+  const {company, driver} = team;
+  await company.change(change =>
+    change.update(members, driver.id, {active: false, deactivatedAt: Date.now()}),
+  );
+  await inspect(company, driver, await team.addVan('V-1'), {submittedAt: Date.now() - HOUR});
+
+  const office = await openPhone(team.dispatcher);
+  await openVan(office, 'V-1');
+  await office.button(/Rita Ruiz.*Needs review/).click();
+  await office.button('Mark as reviewed').click();
+  await expect(office.text('Reviewed by Dev Patel')).toBeVisible();
+  await office.button('Back').click();
+  await expect(office.button(/Rita Ruiz/)).not.toContainText('Needs review');
 });

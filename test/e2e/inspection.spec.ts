@@ -51,8 +51,10 @@ test('check 2: an inspection made in airplane mode arrives once, with its 3 phot
     await expect.poll(() => photosShown(phone)).toBe(2);
   });
 
+  await phone.button('Take photo: Rear').scrollIntoViewIfNeeded();
   await phone.button('Submit inspection').click();
   await expect(phone.text('9 checklist items still need an answer.')).toBeVisible();
+  await expect(answerFor(phone, 'Brakes', 'Pass')).toBeInViewport();
   await phone.button(PASS_THE_REST).click();
   await phone.button('Submit inspection').click();
   await phone.answer('Submit anyway');

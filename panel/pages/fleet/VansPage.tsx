@@ -25,7 +25,7 @@ const VanTable = ({vans}: {vans: Vehicle[]}): ReactNode => {
 
   const columns: Column<Vehicle>[] = [
     {title: t('fields.van'), cell: van => <b>{van.label}</b>},
-    {title: t('fields.plate'), cell: van => van.plate || '—'},
+    {title: t('fields.plate'), width: 104, cell: van => van.plate || '—'},
     {title: t('fields.vin'), cell: van => van.vin ?? '—'},
     {title: t('fields.type'), cell: van => van.type ?? '—'},
     {

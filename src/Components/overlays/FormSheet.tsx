@@ -3,6 +3,7 @@ import {useFormState, type FieldValues, type UseFormReturn} from 'react-hook-for
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../../context/FeedbackContext';
 import {useAction} from '../../hooks/useAction';
+import {useConfirmDiscard} from '../../hooks/useConfirmDiscard';
 import Banner from '../Banner';
 import Button from '../Button';
 import Sheet from './Sheet';
@@ -26,7 +27,7 @@ const FormSheet = <Values extends FieldValues, Output>({
   onClose,
 }: Props<Values, Output>): ReactNode => {
   const {t} = useTranslation();
-  const {confirm, toast} = useFeedback();
+  const {toast} = useFeedback();
   const {isDirty} = useFormState({control: form.control});
   const submit = useAction(
     form.handleSubmit(async values => {
@@ -36,17 +37,7 @@ const FormSheet = <Values extends FieldValues, Output>({
     }),
     {inline: true},
   );
-
-  async function leave(): Promise<void> {
-    const question = {
-      title: t('leave.title'),
-      message: t('leave.message'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('leave.stay'),
-      destructive: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
-  }
+  const leave = useConfirmDiscard(isDirty, onClose);
 
   return (
     <Sheet title={title} holdsInput onClose={leave}>

@@ -1,4 +1,4 @@
-import {DAY, HOUR} from '../../../domain/core/time';
+import {addDays, instantOf} from '../../../domain/core/time';
 import type {Stop, Visit} from '../stop';
 
 const startInspection = ({page, t}: Visit) => page.button(t('inspection:start.pre')).click();
@@ -40,6 +40,15 @@ const showHistory =
   async ({page, t}: Visit) =>
     page.getByRole('radio', {name: t(`fleet:history.${kind}.label`), exact: true}).click();
 
+const morningIn =
+  (days: number) =>
+  async ({page, sample: {company}}: Visit) => {
+    await page.clock.setSystemTime(
+      instantOf(addDays(company.today, days), '08:00', company.timezone),
+    );
+    await page.reload();
+  };
+
 export const fleet: Stop[] = [
   {name: 'inspection', as: 'driver', go: startInspection},
   {name: 'van-picker', as: 'driver', go: then(startInspection, press('inspection:van.change'))},
@@ -74,19 +83,13 @@ export const fleet: Stop[] = [
   {
     name: 'outdated-draft',
     as: 'driver',
-    go: then(async ({page}) => {
-      await page.setLink('airplane');
-      await page.clock.setSystemTime(Date.now() + DAY + HOUR);
-    }, startInspection),
+    go: then(({page}) => page.setLink('airplane'), morningIn(1), startInspection),
   },
   {
     name: 'submitted',
     as: 'driver',
     go: then(
-      async ({page}) => {
-        await page.clock.setSystemTime(Date.now());
-        await page.reload();
-      },
+      morningIn(0),
       press('inspection:start.resume'),
       press('inspection:submit.label'),
       ({page, t}) => page.button(t('done')).waitFor(),

@@ -79,6 +79,7 @@ const InspectionForm = ({phase, editor, onStartOver, onSubmitted}: Props): React
   return (
     <Screen
       title={t(`phases.${phase}`)}
+      scrollRef={scroller}
       actions={
         started && (
           <IconButton icon="trash-outline" label={t('startOver.label')} onPress={onStartOver} />
