@@ -7,15 +7,15 @@ const PERIODS = 16;
 
 const iso = (at: number): string => new Date(at).toISOString();
 
-/** Answers in the National Weather Service's format, with the same weather at every point and hour. */
+/** Answers in the National Weather Service's format, with the same weather at every point. */
 export function standInService(sky: () => Partial<Sky>, now: () => number = Date.now): Router {
-  const series = (unit: string, value: number): object => {
+  const series = (unit: string, value: number, dip: number = 0): object => {
     const first = Math.floor((now() - DAY) / PERIOD) * PERIOD;
     return {
       uom: `wmoUnit:${unit}`,
       values: Array.from({length: PERIODS}, (_, index) => ({
         validTime: `${iso(first + index * PERIOD)}/PT6H`,
-        value,
+        value: value - (index % 2) * dip,
       })),
     };
   };
@@ -33,7 +33,7 @@ export function standInService(sky: () => Partial<Sky>, now: () => number = Date
       response.json({
         properties: {
           updateTime: iso(now() - hoursOld * HOUR),
-          temperature: series('degC', celsius),
+          temperature: series('degC', celsius, 5),
           windSpeed: series('km_h-1', kilometersPerHour),
           quantitativePrecipitation: series('mm', millimetersInSixHours),
         },

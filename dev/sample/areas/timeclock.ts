@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {orgs} from '../../../domain/access/records';
-import {clockTimeAt, DAY, MINUTE, weekStartOf} from '../../../domain/core/time';
+import {addDays, clockTimeAt, DAY, MINUTE, weekStartOf} from '../../../domain/core/time';
 import {isWorking, shifts, shiftSpan, type Shift} from '../../../domain/schedule/shifts';
 import {changePunch, getPoster, replaceStationCode} from '../../../domain/timeclock/callables';
 import {newEntry} from '../../../domain/timeclock/entries';
@@ -35,7 +35,13 @@ function usualDay(shift: Shift, variety: number, timezone: string): Entry[] {
   });
 }
 
-export async function seedTimeclock({company, manager, driver, drivers}: Sample): Promise<void> {
+export async function seedTimeclock({
+  company,
+  manager,
+  dispatcher,
+  driver,
+  drivers,
+}: Sample): Promise<void> {
   const {server, today, timezone} = company;
   await company.with({now: () => server.now() - 30 * DAY}).call(manager, replaceStationCode, {});
   const [org, poster, scheduled] = await Promise.all([
@@ -43,8 +49,14 @@ export async function seedTimeclock({company, manager, driver, drivers}: Sample)
     company.call(manager, getPoster, {}),
     company.read.list({collection: shifts, where: [['date', '<=', today]]}),
   ]);
+  // The schedule goes back seven days, so its pattern is repeated to fill last week.
+  const lastWeek = addDays(weekStartOf(today, org.weekStart), -7);
+  const earlier = scheduled
+    .filter(({date}) => date < today)
+    .map(shift => ({...shift, date: addDays(shift.date, -7)}))
+    .filter(({date}) => date >= lastWeek);
   const worked = drivers.map(({id}, index) =>
-    scheduled
+    [...earlier, ...scheduled]
       .filter(shift => shift.memberId === id && isWorking(shift))
       .flatMap((shift, day) => usualDay(shift, index + day * 3, timezone)),
   );
@@ -73,6 +85,12 @@ export async function seedTimeclock({company, manager, driver, drivers}: Sample)
   await company.arrive(nth(drivers, FORGETFUL), {
     collection: punches,
     fields: {type: 'forgotOut', at: lastOf(FORGETFUL, 'out').at, qrValue: null, offline: false},
+  });
+  const opened = server.now() - 95 * MINUTE;
+  await company.arrive(dispatcher, {
+    collection: punches,
+    fields: {type: 'in', at: opened, qrValue: poster.value, offline: false},
+    arrivedAt: opened,
   });
   const {at: arrivedAt} = lastOf(FAST_CLOCK, 'out');
   await company.arrive(nth(drivers, FAST_CLOCK), {

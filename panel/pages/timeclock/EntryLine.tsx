@@ -1,14 +1,14 @@
 import {ActionIcon, Box, Group, Text} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoPencilOutline, IoTrashOutline} from 'react-icons/io5';
+import {IoCreateOutline, IoTrashOutline} from 'react-icons/io5';
 import type {Entry} from '../../../domain/timeclock/timecards';
 import {useEntryText} from '../../../src/hooks/timeclock/useEntryText';
 import {Status} from '../../components';
 import type {Task} from './TaskModal';
 
 const CORRECTIONS = [
-  {name: 'change', Icon: IoPencilOutline},
+  {name: 'change', Icon: IoCreateOutline},
   {name: 'remove', Icon: IoTrashOutline},
 ] as const;
 

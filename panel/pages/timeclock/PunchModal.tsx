@@ -13,6 +13,7 @@ import {useCall} from '../../../src/hooks/data/useCall';
 import {useMembers} from '../../../src/hooks/data/useDirectory';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
 import {Form, FormText, FormValue} from '../../components';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 
 type Draft = z.infer<typeof addPunch.input>;
 
@@ -30,7 +31,9 @@ const PunchModal = ({start, replaces, onClose}: Props): ReactNode => {
   const call = useCall();
   const {data: people = []} = useMembers();
   const form = useSchemaForm(addPunch.input, {...BLANK, ...start});
-  const {control, formState} = form;
+  const {control} = form;
+  const {isDirty} = form.formState;
+  const leave = useDiscardGuard(isDirty, onClose);
   const types = correctedPunchSchema.shape.type.options.map(value => ({
     value,
     label: t(`types.${value}`),
@@ -46,10 +49,9 @@ const PunchModal = ({start, replaces, onClose}: Props): ReactNode => {
     <Modal
       opened
       title={t(replaces ? 'correct.change' : 'correct.add')}
-      closeOnEscape={!formState.isDirty}
-      closeOnClickOutside={!formState.isDirty}
-      onClose={onClose}>
-      <Form form={form} onSubmit={save} onCancel={onClose}>
+      closeOnEscape={!isDirty}
+      onClose={leave}>
+      <Form form={form} onSubmit={save} onCancel={leave}>
         {!start.memberId && (
           <FormValue control={control} name="memberId">
             {bound => (

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {reasonSchema, reviewNoteSchema} from '../../../domain/timeclock/callables';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
 import {Form, FormText} from '../../components';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 
 interface Props {
   title: string;
@@ -16,19 +17,15 @@ interface Props {
 const ReasonModal = ({title, detail, optional, onSubmit, onClose}: Props): ReactNode => {
   const {t} = useTranslation('timeclock');
   const form = useSchemaForm(optional ? reviewNoteSchema : reasonSchema, {reason: ''});
-  const untouched = !form.formState.isDirty;
+  const {isDirty} = form.formState;
+  const leave = useDiscardGuard(isDirty, onClose);
   return (
-    <Modal
-      opened
-      title={title}
-      closeOnEscape={untouched}
-      closeOnClickOutside={untouched}
-      onClose={onClose}>
+    <Modal opened title={title} closeOnEscape={!isDirty} onClose={leave}>
       <Form
         form={form}
         submitLabel={title}
         onSubmit={({reason}) => onSubmit(reason).then(onClose)}
-        onCancel={onClose}>
+        onCancel={leave}>
         <Text size="sm">{detail}</Text>
         <FormText
           control={form.control}

@@ -18,6 +18,10 @@ const TimecardDrawer = ({row, onClose}: {row: WeekRow; onClose(): void}): ReactN
   const approve = useApprove();
   const [task, setTask] = useState<Task>();
   const {approval} = row;
+  const doubtful = new Set(row.exceptions.map(({entry}) => entry.date));
+  const days = [...groupBy(row.entries, entry => entry.date)].sort(
+    ([a], [b]) => Number(doubtful.has(b)) - Number(doubtful.has(a)),
+  );
 
   return (
     <Drawer
@@ -52,7 +56,7 @@ const TimecardDrawer = ({row, onClose}: {row: WeekRow; onClose(): void}): ReactN
             {t('approvedBy', {name: approval.byName, moment: format.moment(approval.at)})}
           </Alert>
         )}
-        {[...groupBy(row.entries, entry => entry.date)].map(([date, entries]) => (
+        {days.map(([date, entries]) => (
           <DayCard
             key={date}
             date={date}

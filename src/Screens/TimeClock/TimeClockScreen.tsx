@@ -2,15 +2,14 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {stintsOf} from '../../../domain/timeclock/hours';
-import {Denied, Group, Row, Screen} from '../../Components';
+import {Denied, Group, Screen} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useMyClock} from '../../hooks/timeclock/useMyClock';
 import {usePunch} from '../../hooks/timeclock/usePunch';
-import {useEntryText} from '../../hooks/timeclock/useEntryText';
 import {useAction} from '../../hooks/useAction';
-import {useNavigate} from '../../Navigations/useNavigate';
 import ClockActions from './components/ClockActions';
 import ClockHero from './components/ClockHero';
+import ClockLinks from './components/ClockLinks';
 import EntryRow from './components/EntryRow';
 import ForgotSheet from './components/ForgotSheet';
 import PunchResult from './components/PunchResult';
@@ -19,9 +18,7 @@ import ScanRoom from './components/ScanRoom';
 const TimeClockScreen = (): ReactNode => {
   const {t} = useTranslation(['timeclock', 'common']);
   const {can, today} = useCompany();
-  const navigate = useNavigate();
-  const text = useEntryText();
-  const {entries, unjudged, state, workedThisWeek} = useMyClock();
+  const {entries, unjudged, state} = useMyClock();
   const punch = usePunch();
   const [open, setOpen] = useState<'in' | 'out' | 'forgot'>();
   const [resultId, setResultId] = useState<string>();
@@ -33,7 +30,7 @@ const TimeClockScreen = (): ReactNode => {
   const unfinished = stintsOf(entries)
     .filter(stint => !stint.out)
     .at(-1);
-  const date = state.phase === 'in' || state.phase === 'meal' ? state.stint.in.date : today;
+  const date = entries.filter(entry => entry.date <= today).at(-1)?.date ?? today;
 
   if (!can('writeOwn', 'timeClock')) {
     return (
@@ -59,21 +56,13 @@ const TimeClockScreen = (): ReactNode => {
         onMeal={meal.run}
         onForgot={result?.verdict === 'alreadyIn' ? undefined : () => setOpen('forgot')}
       />
-      <Group title={t('clock.punches')}>
+      <ClockLinks />
+      <Group title={t(date === today ? 'clock.punchesToday' : 'clock.punchesOf', {date})}>
         {entries
           .filter(entry => entry.date === date)
           .map(entry => (
             <EntryRow key={entry.id} entry={entry} unjudged={unjudged.get(entry.id)} />
           ))}
-      </Group>
-      <Group>
-        <Row
-          icon="time-outline"
-          tone="success"
-          title={t('titles.myHours')}
-          subtitle={t('clock.thisWeek', {hours: text.hours(workedThisWeek)})}
-          onPress={() => navigate.to('MyHours')}
-        />
       </Group>
       {(open === 'in' || open === 'out') && (
         <ScanRoom

@@ -9,8 +9,9 @@ import {useCompany} from '../../context/CompanyContext';
 import {useList} from '../data/useList';
 import {useMyWork} from '../data/useMyWork';
 import {useFirst} from '../data/useRecord';
-import {usePending} from '../outbox/useOutbox';
+import {useMyInspections} from '../fleet/useMyInspections';
 
+/** Yesterday's inspections and shift are on the phone. Older ones need a connection. */
 export function useLeavingSuggestion(bounds: LeavingBounds): LeavingSuggestion | undefined {
   const {me, org, can} = useCompany();
   const where = [
@@ -18,7 +19,7 @@ export function useLeavingSuggestion(bounds: LeavingBounds): LeavingSuggestion |
     ['date', '==', bounds.date],
   ] as const;
   const sent = useList(can('readOwn', 'inspections') ? {collection: inspections, where} : null);
-  const postRoute = [...(sent.data ?? []), ...usePending(inspections)]
+  const postRoute = [...(sent.data ?? []), ...(useMyInspections() ?? [])]
     .filter(({phase, date}) => phase === 'post' && date === bounds.date)
     .map(inspection => inspection.submittedAt)
     .sort((a, b) => a - b);

@@ -14,7 +14,10 @@ export function useAlertText(): (alert: WeatherAlert) => AlertText {
   const {t} = useTranslation('weather');
   const format = useFormat();
 
-  function describe({extremes, advisories, problem}: Outlook): Omit<AlertText, 'tone'> {
+  function describe(
+    {extremes, advisories, problem}: Outlook,
+    source: string,
+  ): Omit<AlertText, 'tone'> {
     const hazards = hazardsOf(extremes);
     const headlines = [
       ...advisories.map(advisory => advisory.event),
@@ -23,6 +26,7 @@ export function useAlertText(): (alert: WeatherAlert) => AlertText {
       ),
     ];
     const figures = t('figures', {
+      source,
       low: usFigureOf(extremes, 'cold'),
       high: usFigureOf(extremes, 'heat'),
       wind: usFigureOf(extremes, 'wind'),
@@ -35,19 +39,18 @@ export function useAlertText(): (alert: WeatherAlert) => AlertText {
     const advice = advisories[0]?.dangerous ? 'warning' : (hazards[0] ?? 'advisory');
     return {
       title: headlines.join(' · '),
-      lines: [t(`notices.${advice}.body`), problem ? t('partial') : figures],
+      lines: [t(`notices.${advice}.body`), problem ? t('partial', {source}) : figures],
     };
   }
 
   return ({severity, summary, source, outlook, updatedAt}) => {
-    const {title, lines} = outlook ? describe(outlook) : {title: summary, lines: []};
-    const origin = outlook
-      ? t('source', {source})
-      : t('postedBy', {source, time: format.time(updatedAt)});
+    const {title, lines} = outlook
+      ? describe(outlook, source)
+      : {title: summary, lines: [t('postedBy', {source, time: format.time(updatedAt)})]};
     const calm = outlook?.problem ? 'neutral' : 'accent';
     return {
       title: severity === 'info' ? title : `${t(`severities.${severity}`)}: ${title}`,
-      lines: [...lines, origin],
+      lines,
       tone: severity === 'info' ? calm : severity,
     };
   };

@@ -24,6 +24,25 @@ export const timeclock: Stop[] = [
       await page.text(t('timeclock:scan.wrongCode')).waitFor();
     },
   },
+  {name: 'on-the-clock', as: 'dispatcher', go: openClock},
+  {
+    name: 'forgot-to-clock-out',
+    as: 'dispatcher',
+    async go(visit) {
+      await openClock(visit);
+      await visit.page.button(visit.t('timeclock:actions.forgotOut')).click();
+    },
+  },
+  {
+    name: 'requested-correction',
+    as: 'owner',
+    async go({page, t, sample}) {
+      const notice = t('timeclock:notices.requested.title', {name: sample.drivers[1].name});
+      await page.getByRole('button', {name: t('notifications:titles.inbox')}).click();
+      await page.text(notice).first().click();
+      await page.button(t('timeclock:review.acceptTime')).waitFor();
+    },
+  },
   {name: 'my-hours', as: 'driver', go: ({fromWork}) => fromWork('timeclock:titles.myHours')},
   {
     name: 'my-hours-empty',

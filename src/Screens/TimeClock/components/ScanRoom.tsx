@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {recognizeCode} from '../../../../domain/timeclock/stationCode';
 import {Banner, CameraDenied, DarkRoom, Stack, Text} from '../../../Components';
+import {palettes} from '../../../constant/colors';
 import {GUTTER, radius} from '../../../constant/measures';
 import {useCompany} from '../../../context/CompanyContext';
 import {useDevice} from '../../../context/DeviceContext';
@@ -54,7 +55,7 @@ const ScanRoom = ({title, onCode, onClose}: Props): ReactNode => {
             <View style={StyleSheet.absoluteFill}>
               <camera.Scanner onScan={onScan} onError={onError} />
             </View>
-            <View style={[styles.guide, {borderColor: colors.success}]} />
+            <View style={styles.guide} />
           </>
         )}
         {permission === 'denied' && <CameraDenied />}
@@ -85,6 +86,8 @@ const styles = StyleSheet.create({
     height: 240,
     borderWidth: 4,
     borderStyle: 'dashed',
+    // The room is dark in both themes.
+    borderColor: palettes.dark.success,
     borderRadius: radius.sheet,
     pointerEvents: 'none',
   },

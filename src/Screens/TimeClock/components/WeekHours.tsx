@@ -31,7 +31,12 @@ const WeekHours = ({memberId, date}: {memberId: string; date: string}): ReactNod
 
   return (
     <>
-      <WeekSummary weekStart={weekStart} entries={entries} onChange={setWeekStart} />
+      <WeekSummary
+        weekStart={weekStart}
+        entries={entries}
+        whole={hours.stored.status === 'ready'}
+        onChange={setWeekStart}
+      />
       {memberId === me.id && <RefusedPunches />}
       {approval && (
         <Banner

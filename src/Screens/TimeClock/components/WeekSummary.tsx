@@ -16,10 +16,12 @@ const FULL_BAR = 12 * HOUR;
 interface Props {
   weekStart: string;
   entries: readonly Entry[];
+  /** False until the server's part has loaded, since a total without it would mislead. */
+  whole: boolean;
   onChange(weekStart: string): void;
 }
 
-const WeekSummary = ({weekStart, entries, onChange}: Props): ReactNode => {
+const WeekSummary = ({weekStart, entries, whole, onChange}: Props): ReactNode => {
   const {t} = useTranslation();
   const {today} = useCompany();
   const colors = useColors();
@@ -41,7 +43,7 @@ const WeekSummary = ({weekStart, entries, onChange}: Props): ReactNode => {
             {format.day(weekStart, 'date')} – {format.day(lastDay, 'date')}
           </Text>
           <Text variant="title" color="onFill" center>
-            {hours(totalsOf(entries).worked)}
+            {whole ? hours(totalsOf(entries).worked) : '—'}
           </Text>
         </Stack>
         <IconButton
