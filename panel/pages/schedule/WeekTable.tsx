@@ -50,6 +50,7 @@ const WeekTable = ({people, days}: Omit<WeekPlan, 'changes'>): ReactNode => {
   const columns: Column<PlannedPerson>[] = [
     {
       title: t('builder.person'),
+      sticky: true,
       cell: ({member}) => (
         <>
           <Text size="sm" fw={600}>
