@@ -3,6 +3,7 @@ import {hashOf} from '../../domain/core/text';
 import {files} from '../../domain/files/records';
 import {receipts} from '../../domain/receipts/records';
 import {expect, test} from './support/fixtures';
+import {turnOnBiometrics} from './support/signIn';
 
 async function drawAndSign(phone) {
   const pad = phone.getByRole('img', {name: 'Signature pad'});
@@ -27,7 +28,7 @@ test('check 10: biometric unlock is still offered after signing out from the doc
   await publishAs(team.company, team.owner, {title: 'Handbook', body: 'Drive safely.'});
   const phone = await openPhone(team.driver, {settings: {sensor: 'accepts'}});
   const notice = phone.getByRole('dialog', {name: '1 document is waiting'});
-  await phone.button('Turn on').click();
+  await turnOnBiometrics(phone);
 
   await notice.getByRole('button', {name: 'Sign out'}).click();
   await expect(phone.button('Cancel')).toBeVisible();
@@ -111,13 +112,11 @@ test('a PDF goes from the panel to a signed, printable record, and reads offline
   const pdf = pdfOf('Winter guide', ['Slow down.']);
   const panel = await openPanel(team.owner, '/documents');
   const choose = content =>
-    panel
-      .locator('input[type=file]')
-      .setInputFiles({
-        name: 'guide.pdf',
-        mimeType: 'application/pdf',
-        buffer: Buffer.from(content),
-      });
+    panel.locator('input[type=file]').setInputFiles({
+      name: 'guide.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from(content),
+    });
   await panel.button('New document').click();
   await panel.getByRole('textbox', {name: 'Title'}).fill('Winter guide');
   await panel.getByLabel('Ask for a signature').check();

@@ -8,9 +8,9 @@ import {documentFields, hasContent, publishDocument} from '../../../domain/docum
 import type {CompanyDocument} from '../../../domain/documents/records';
 import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
-import {useConfirmDiscard} from '../../../src/hooks/useConfirmDiscard';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
 import {Form, FormText, FormValue} from '../../components';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {MAX_PDF_MEGABYTES} from './readPdf';
 import {usePdfUpload} from './usePdfUpload';
 
@@ -51,7 +51,7 @@ const PublishModal = ({
     await navigate(`/documents/${documentId}`, {replace: document !== undefined});
   }
 
-  const cancel = useConfirmDiscard(isDirty, onClose);
+  const cancel = useDiscardGuard(isDirty, onClose);
 
   return (
     <Modal

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {collection, doc, getDocs, query, setDoc, Timestamp, where} from 'firebase/firestore';
+import {savePermissions} from '../../../domain/access/callables';
 import {members} from '../../../domain/access/records';
 import {saveGroup} from '../../../domain/chat/callables';
 import {
@@ -101,6 +102,24 @@ describe('chat rules @comms', () => {
       for (const may of [mayRead, mayPost, mayMark])
         expect(await may(team.owner, channelId)).toBe(false);
     }
+  });
+
+  test('the company’s channels follow a hire, and a change of permission', async () => {
+    const broadcast = broadcastChannelIdOf(company.orgId);
+    const hired = await team.hire('Mia Moss', 'manager');
+    const access = async () => [
+      await mayRead(hired, dispatch),
+      await mayPost(hired, dispatch),
+      await mayRead(hired, broadcast),
+    ];
+    expect(await access()).toEqual([true, true, true]);
+
+    const cells = [
+      {role: 'manager', resource: 'broadcast', level: 'none'},
+      {role: 'manager', resource: 'chat', level: 'readOwn'},
+    ];
+    await company.call(team.owner, savePermissions, {cells});
+    expect(await access()).toEqual([true, false, false]);
   });
 
   test('removal from a group ends reading and posting at once', async () => {

@@ -1,12 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {addIncidentNote, setIncidentStatus} from '../../../../domain/incidents/callables';
 import type {IncidentCase, IncidentNote} from '../../../../domain/incidents/records';
 import {Avatar, Button, Card, Pill, Section, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
-import {useCall} from '../../../hooks/data/useCall';
 import {useFormat} from '../../../hooks/useFormat';
-import NoteSheet from './NoteSheet';
+import NoteSheet, {type NotePurpose} from './NoteSheet';
 
 const Note = ({note: {authorName, at, text, status}}: {note: IncidentNote}): ReactNode => {
   const {t} = useTranslation('incidents');
@@ -29,8 +27,7 @@ const Note = ({note: {authorName, at, text, status}}: {note: IncidentNote}): Rea
 const FollowUp = ({found: {incidentId, notes, status}}: {found: IncidentCase}): ReactNode => {
   const {t} = useTranslation('incidents');
   const {can} = useCompany();
-  const call = useCall();
-  const [writing, setWriting] = useState<IncidentCase['status'] | 'note'>();
+  const [writing, setWriting] = useState<NotePurpose>();
   const nextStatus = status === 'open' ? 'closed' : 'open';
   return (
     <Section title={t('followUp.title')}>
@@ -60,14 +57,8 @@ const FollowUp = ({found: {incidentId, notes, status}}: {found: IncidentCase}): 
       </Stack>
       {writing && (
         <NoteSheet
-          title={t(`followUp.actions.${writing}`)}
-          label={t(writing === 'note' ? 'followUp.note' : 'followUp.optionalNote')}
-          rule={(writing === 'note' ? addIncidentNote : setIncidentStatus).input.shape.text}
-          onSave={text =>
-            writing === 'note'
-              ? call(addIncidentNote, {incidentId, text})
-              : call(setIncidentStatus, {incidentId, text, status: writing})
-          }
+          incidentId={incidentId}
+          purpose={writing}
           onClose={() => setWriting(undefined)}
         />
       )}

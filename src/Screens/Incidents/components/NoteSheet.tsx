@@ -1,39 +1,47 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Banner, Button, FormText, Sheet} from '../../../Components';
-import {useAction} from '../../../hooks/useAction';
-import {useConfirmDiscard} from '../../../hooks/useConfirmDiscard';
+import {addIncidentNote, setIncidentStatus} from '../../../../domain/incidents/callables';
+import type {IncidentStatus} from '../../../../domain/incidents/records';
+import {FormText} from '../../../Components';
+import FormSheet from '../../../Components/overlays/FormSheet';
+import {useCall} from '../../../hooks/data/useCall';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 
+/** A note alone, or the status that it goes with. */
+export type NotePurpose = IncidentStatus | 'note';
+
 interface Props {
-  title: string;
-  label: string;
-  rule: z.ZodString;
-  onSave(text: string): Promise<void>;
+  incidentId: string;
+  purpose: NotePurpose;
   onClose(): void;
 }
 
-const NoteSheet = ({title, label, rule, onSave, onClose}: Props): ReactNode => {
+const NoteSheet = ({incidentId, purpose, onClose}: Props): ReactNode => {
   const {t} = useTranslation(['incidents', 'common']);
-  const {control, handleSubmit, formState} = useSchemaForm(z.object({text: rule}), {text: ''});
-  const cancel = useConfirmDiscard(formState.isDirty, onClose);
-  const save = useAction(
-    handleSubmit(({text}) => onSave(text).then(onClose)),
-    {inline: true},
-  );
+  const call = useCall();
+  const plain = purpose === 'note';
+  const {shape} = (plain ? addIncidentNote : setIncidentStatus).input;
+  const form = useSchemaForm(z.object({text: shape.text}), {text: ''});
   return (
-    <Sheet title={title} onClose={cancel} holdsInput>
+    <FormSheet
+      title={t(`followUp.actions.${purpose}`)}
+      form={form}
+      submitLabel={t('common:save')}
+      onSubmit={({text}) =>
+        plain
+          ? call(addIncidentNote, {incidentId, text})
+          : call(setIncidentStatus, {incidentId, text, status: purpose})
+      }
+      onClose={onClose}>
       <FormText
-        control={control}
+        control={form.control}
         name="text"
-        label={label}
+        label={t(plain ? 'followUp.note' : 'followUp.optionalNote')}
         hint={t('followUp.readers')}
         multiline
       />
-      <Banner tone="danger" message={save.error} />
-      <Button label={t('common:save')} busy={save.busy} onPress={save.run} />
-    </Sheet>
+    </FormSheet>
   );
 };
 
