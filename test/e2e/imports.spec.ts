@@ -5,18 +5,8 @@ import {addDays, daysFrom} from '../../domain/core/time';
 import {routes} from '../../domain/dispatch/routes';
 import {csvOf, workbookOf} from '../support/importFiles';
 import {rosterAt, SCHEDULE, VEHICLES, WAVE_SHEET, withCell} from '../support/stationTables';
+import {dropFiles} from './support/dropFiles';
 import {expect, test} from './support/fixtures';
-
-/** Drops files, by name, and returns their cards. */
-async function drop(panel, files) {
-  const picked = Object.entries(files).map(([name, content]) => ({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  }));
-  await panel.getByLabel('Files to import').setInputFiles(picked);
-  return picked.map(({name}) => panel.getByRole('region', {name}));
-}
 
 test('a station’s files, dropped together, become a driver’s Today @imports', async ({
   team,
@@ -28,7 +18,7 @@ test('a station’s files, dropped together, become a driver’s Today @imports'
   );
   const waveSheet = await workbookOf({Waves: WAVE_SHEET});
   const panel = await openPanel(team.owner, '/import');
-  const [waves, week, vans, roster] = await drop(panel, {
+  const [waves, week, vans, roster] = await dropFiles(panel, {
     'a 03-04-2026.xlsx': waveSheet,
     'b.xlsx': await workbookOf({
       Week: SCHEDULE.with(0, ['Associate Name', 'Transporter ID', ...days]),
@@ -54,7 +44,7 @@ test('a station’s files, dropped together, become a driver’s Today @imports'
   await expect(panel.getByRole('row', {name: /CX1/})).toContainText('STG.A1');
 
   await panel.goBack();
-  const [again] = await drop(panel, {'again.xlsx': waveSheet});
+  const [again] = await dropFiles(panel, {'again.xlsx': waveSheet});
   await expect(again.getByRole('button', {name: '3 Unchanged'})).toBeVisible();
 
   const phone = await openPhone(team.driver);
@@ -73,7 +63,7 @@ test('bad files change nothing, and a match or a deactivation waits to be confir
   ]);
   const panel = await openPanel(team.owner, '/import');
 
-  const [empty, wrong, huge] = await drop(panel, {
+  const [empty, wrong, huge] = await dropFiles(panel, {
     'empty.csv': '',
     'wrong.csv': 'Item,Price\nMilk,2.50\n',
     'huge.csv': Buffer.alloc(10_500_000, 'a'),
@@ -82,7 +72,7 @@ test('bad files change nothing, and a match or a deactivation waits to be confir
   await expect(wrong).toContainText("This file wasn't recognized.");
   await expect(huge).toContainText('limit of 10 MB');
 
-  const [waves] = await drop(panel, {
+  const [waves] = await dropFiles(panel, {
     'waves.csv': csvOf(withCell(WAVE_SHEET, 3, 'Packages', 'lots')),
   });
   await expect(waves.getByRole('row', {name: '3 Packages “lots” is not a number.'})).toBeVisible();
@@ -96,7 +86,7 @@ test('bad files change nothing, and a match or a deactivation waits to be confir
   await expect(waves.getByRole('status')).toContainText('3 new');
   expect((await read.list({collection: routes}))[0].memberId).toBe(ines.id);
 
-  const [roster] = await drop(panel, {'roster.csv': csvOf(rosterAt(randomUUID()))});
+  const [roster] = await dropFiles(panel, {'roster.csv': csvOf(rosterAt(randomUUID()))});
   await expect(roster.getByRole('row', {name: /Lee Gone/})).toContainText('stays active');
   await roster.getByLabel('Deactivate Lee Gone').check();
   await roster.getByRole('button', {name: 'Import roster'}).click();

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {dropFiles} from '../../e2e/support/dropFiles';
 import type {Stop, Visit} from '../stop';
 
 const sampleFile = (name: string) => readFileSync(`dev/sample/files/${name}`);
@@ -10,12 +11,7 @@ const dropping = (
   name: `import-${name.split('.')[0]}`,
   as: 'owner',
   path: '/import',
-  async go(visit) {
-    const {page, t} = visit;
-    const file = {name, mimeType: 'application/octet-stream', buffer: Buffer.from(content(visit))};
-    await page.getByLabel(t('imports:drop.files')).setInputFiles(file);
-    await page.getByRole('region', {name}).waitFor();
-  },
+  go: visit => dropFiles(visit.page, {[name]: content(visit)}),
 });
 
 export const imports: Stop[] = [
