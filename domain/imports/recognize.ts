@@ -9,7 +9,13 @@ import {columnsIn, missingFields} from './table/headers';
 import {vehiclesFile} from './vehicles/vehiclesFile';
 
 /** In the order that several files are imported: people and vans before what refers to them. */
-export const FILE_KINDS: readonly FileKind[] = [rosterFile, vehiclesFile, scheduleFile, routesFile, ...scoreFileKinds];
+export const FILE_KINDS: readonly FileKind[] = [
+  rosterFile,
+  vehiclesFile,
+  scheduleFile,
+  routesFile,
+  ...scoreFileKinds,
+];
 
 export interface Recognized extends Reading {
   kind: string;
@@ -17,7 +23,8 @@ export interface Recognized extends Reading {
 
 /** Reads a file as the kind that its content shows. Null if no kind knows it. */
 export function recognize(file: SourceFile, today: string): Recognized | null {
-  for (const {kind, read} of FILE_KINDS) {
+  // A scorecard may well have an email or a route column, while no other file has a standing.
+  for (const {kind, read} of new Set<FileKind>([...scoreFileKinds, ...FILE_KINDS])) {
     const reading = read(file, today);
     if (!reading) continue;
     if (reading.rows.length + reading.problems.length === 0) {

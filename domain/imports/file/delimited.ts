@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import {groupBy} from '../../core/lists';
 import {Refusal} from '../../core/refusal';
 import type {Sheet, SheetRow} from '../fileKind';
-import {MAX_TITLE_ROWS} from '../limits';
+import {MAX_TITLE_ROWS, MEGABYTE} from '../limits';
 import {decimalMarkOf, keepRow} from './sheetRows';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -33,21 +33,24 @@ export function readDelimited(bytes: Uint8Array): Sheet {
   const delimiter = delimiterOf(text);
   const rows: SheetRow[] = [];
   let line = 0;
-  Papa.parse<string[]>(text, {
+  // In chunks, so that a limit or a fault stops it early.
+  const options = {
     delimiter,
-    newline: '\n',
-    // The fast mode splits the whole file before the first row, too late for the row limit.
-    fastMode: false,
-    step({data, errors}) {
-      line += 1;
-      if (errors.length > 0) throw new Refusal('imports:errors.openQuote', {row: line});
-      keepRow(rows, line, data);
+    newline: '\n' as const,
+    chunkSize: MEGABYTE / 2,
+    chunk({data, errors: [fault]}: Papa.ParseResult<string[]>) {
+      if (fault) throw new Refusal('imports:errors.openQuote', {row: line + (fault.row ?? 0) + 1});
+      for (const cells of data) {
+        line += 1;
+        keepRow(rows, line, cells);
+      }
     },
-  });
+  };
+  Papa.parse(text, options);
   return {
     name: '',
     rows,
     decimalMark: decimalMarkOf(rows, delimiter === ';' ? ',' : '.'),
-    endsMidLine: rows.at(-1)?.line === line,
+    endsMidLine: rows.at(-1)?.line === line && !text.endsWith('\n'),
   };
 }

@@ -8,6 +8,7 @@ const BUILT_IN: [id: string, code: string][] = [
   ['9', '0%'],
   ['10', '0.00%'],
 ];
+const MAX_CUSTOM_FORMATS = 1000;
 const DIGITS_FORMAT = /^[#,]*(0{1,20})(?:\.(0{0,10})#*)?(?:\\? )?(%?)$/;
 const NUMBER_CELL = /(<(?:\w+:)?c\s[^<>]*)(>(?:<f[^<>]*>(?:[^<]*<\/f>)?)?<(?:\w+:)?v>)([^<]+)/g;
 
@@ -39,9 +40,9 @@ function showAs(code: string): Show | undefined {
 
 /** By style number. */
 export function numberFormatsIn(styles: string): (Show | undefined)[] {
-  const custom = (styles.match(/<(?:\w+:)?numFmt\s[^<>]*>/g) ?? []).map(
-    tag => [formatIdOf(tag), formatCodeOf(tag) ?? ''] as const,
-  );
+  const custom = (styles.match(/<(?:\w+:)?numFmt\s[^<>]*>/g) ?? [])
+    .slice(0, MAX_CUSTOM_FORMATS)
+    .map(tag => [formatIdOf(tag), formatCodeOf(tag) ?? ''] as const);
   const byId = new Map([...BUILT_IN, ...custom].map(([id, code]) => [id, showAs(code)]));
   const cellStyles = styles.split('cellXfs')[1]?.match(/<(?:\w+:)?xf\b[^<>]*>/g) ?? [];
   return cellStyles.map(tag => byId.get(formatIdOf(tag)));

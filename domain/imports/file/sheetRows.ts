@@ -9,16 +9,18 @@ const tidy = (cell: string): string =>
     .replace(/\s+/g, gap => (/[\r\n]/.test(gap) ? '\n' : ' '))
     .trim();
 
-/** Keeps a row unless it is blank, and stops a reader as soon as a limit is passed. */
-export function keepRow(rows: SheetRow[], line: number, raw: string[]): void {
-  if (raw.length > MAX_COLUMNS) {
-    throw new Refusal('imports:errors.tooManyColumns', {max: MAX_COLUMNS});
-  }
-  const cells = raw.map(cell => cell && tidy(cell));
-  if (cells.some(Boolean)) rows.push({line, cells});
-  if (rows.length > MAX_ROWS + MAX_TITLE_ROWS) {
+export function checkSheetSize(rows: number, columns: number): void {
+  if (columns > MAX_COLUMNS) throw new Refusal('imports:errors.tooManyColumns', {max: MAX_COLUMNS});
+  if (rows > MAX_ROWS + MAX_TITLE_ROWS) {
     throw new Refusal('imports:errors.tooManyRows', {max: MAX_ROWS});
   }
+}
+
+/** Keeps a row unless it is blank, and stops a reader as soon as a limit is passed. */
+export function keepRow(rows: SheetRow[], line: number, raw: string[]): void {
+  checkSheetSize(rows.length, raw.length);
+  const cells = raw.map(cell => cell && tidy(cell));
+  if (cells.some(Boolean)) rows.push({line, cells});
 }
 
 const GROUPED_OR_DECIMAL = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;

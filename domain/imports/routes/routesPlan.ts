@@ -62,7 +62,7 @@ export function planRoutes(request: Request, records: RouteRecords): RouteEntry[
   }
 
   function offer<Field extends Detail>(
-    {after, kept, notes}: RouteDraft,
+    {after, kept}: RouteDraft,
     field: Field,
     value: PlannedRoute[Field],
   ): void {
@@ -70,10 +70,9 @@ export function planRoutes(request: Request, records: RouteRecords): RouteEntry[
     if (!isLocked(after, field)) {
       after[field] = value;
       after.sources[field] = source;
+    } else if (after.sources[field] === 'hand' && after[field] !== value) {
+      kept.push(`imports:fields.${field as Detail}`);
     }
-    if (after[field] === value) return;
-    if (after.sources[field] === 'hand') kept.push(`imports:fields.${field as Detail}`);
-    else if (notes.length === 0) notes.push({key: 'imports:rowNotes.waveSheetWins'});
   }
 
   function draftOf(row: ListedRoute): RouteDraft {

@@ -10,10 +10,11 @@ const NUMBER_PATTERNS = {
   ',': /^([-+]?)([1-9]\d{0,2}(?:[. '’]\d{3})+|\d*)(?:,(\d*))?(e[-+]?\d+)?(?: ?%)?$/i,
 };
 
-/** `99.8%` is 99.8. Null for anything that isn't a number. */
+/** `99.8%` is 99.8. The sheet's mark decides only what reads both ways. Null if not a number. */
 export function parseNumber(text: string, decimalMark: Sheet['decimalMark']): number | null {
+  const marks = [decimalMark, '.', ','] as const;
   const [, sign, whole = '', fraction = '', exponent = ''] =
-    NUMBER_PATTERNS[decimalMark].exec(text.replace('−', '-')) ?? [];
+    marks.map(mark => NUMBER_PATTERNS[mark].exec(text.replace('−', '-'))).find(Boolean) ?? [];
   if (!whole && !fraction) return null;
   const value = Number(`${sign}0${whole.replace(/\D/g, '')}.${fraction}0${exponent}`);
   return Number.isFinite(value) ? value : null;

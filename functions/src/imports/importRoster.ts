@@ -1,4 +1,4 @@
-import {phones} from '../../../domain/access/records';
+import {memberIdOf, phones} from '../../../domain/access/records';
 import {importedValues} from '../../../domain/imports/importedValues';
 import {differIn, tallyOf} from '../../../domain/imports/plan';
 import {
@@ -8,6 +8,7 @@ import {
   type RosterRecords,
 } from '../../../domain/imports/roster/rosterPlan';
 import {addPeople, type NewPerson} from '../access/addPeople';
+import {findUsers} from '../access/authUsers';
 import {deactivateMember, editPerson, rehireMember} from '../access/membership';
 import {syncMembers} from '../access/syncAccount';
 import type {Change} from '../core/change';
@@ -51,12 +52,12 @@ async function applyChanges(
 // Accounts can't be made inside a transaction, so newcomers go first and the rest is planned again.
 export const importRosterHandler = handleInSteps(importRoster, async call => {
   const {server, org, actor, input} = call;
+  const transporterIds = input.rows.map(row => row.transporterId);
+  const emails = input.rows.flatMap(({email}) => (email ? {email} : []));
+  const idsByEmail = (await findUsers(server, emails)).map(({uid}) => memberIdOf(org.id, uid));
 
   async function recordsIn(read: Reader): Promise<RosterRecords> {
-    const people = await findPeople(read, {
-      transporterId: input.rows.map(row => row.transporterId),
-      email: input.rows.flatMap(row => row.email ?? []),
-    });
+    const people = await findPeople(read, transporterIds, idsByEmail);
     const ids = people.map(person => person.id);
     const [numbers, imported] = await Promise.all([
       read.getAll(phones, ids),

@@ -46,9 +46,10 @@ async function saveRoute(call: DispatchCall, {before, after}: RouteEntry): Promi
 export const importRoutesHandler = handle(importRoutes, async call => {
   const {change, org, actor, input} = call;
   const {date} = input;
+  const transporterIds = input.rows.flatMap(row => row.transporterIds);
   const onDate = ['date', '==', date] as const;
   const [people, dayRoutes, dayShifts, leave, imported] = await Promise.all([
-    findPeople(change, {transporterId: input.rows.flatMap(row => row.transporterIds)}),
+    findPeople(change, transporterIds),
     change.list({collection: routes, where: [onDate]}),
     change.list({collection: shifts, where: [onDate]}),
     change.list(standingTimeOffQuery({start: date, end: date})),
@@ -65,6 +66,7 @@ export const importRoutesHandler = handle(importRoutes, async call => {
   const said = standing.map(({id}) => ({id, date, values: {}}));
   rememberImported(change, 'routes', imported, said);
   const tally = tallyOf(entries);
-  if (entries.some(isWritten)) change.audit(actor, 'imports:audit.routesImported', {...tally, date});
+  if (entries.some(isWritten))
+    change.audit(actor, 'imports:audit.routesImported', {...tally, date});
   return tally;
 });

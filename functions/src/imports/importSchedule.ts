@@ -10,9 +10,10 @@ import {findPeople} from './people';
 import {rememberImported} from './remember';
 
 export const importScheduleHandler = handle(importSchedule, async ({change, actor, input}) => {
-  const people = await findPeople(change, {
-    transporterId: input.rows.map(row => row.transporterId),
-  });
+  const people = await findPeople(
+    change,
+    input.rows.map(row => row.transporterId),
+  );
   const known = byTransporterId(people);
   const days = input.rows.flatMap(({transporterId, date}) => {
     const person = known.get(transporterId);

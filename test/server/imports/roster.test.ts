@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 const send = (input, by = team.owner) => company.call(by, importRoster, input);
-const personWith = async id => (await findPeople(company.read, {transporterId: [id]}))[0];
+const personWith = async id => (await findPeople(company.read, [id]))[0];
 const rowOf = ({name, email}, transporterId, more) => ({
   name,
   email,

@@ -2,7 +2,7 @@ import {openFile} from '../../../domain/imports/file/openFile';
 import {nameSuggester} from '../../../domain/imports/people';
 import {parseNumber, parseTime} from '../../../domain/imports/table/cells';
 import {findDate} from '../../../domain/imports/table/dates';
-import {workbookOf} from '../../support/importFiles';
+import {csvOf, workbookOf} from '../../support/importFiles';
 
 const sheetOf = async content => (await openFile(new File([await content], 'file'))).sheets[0];
 
@@ -14,7 +14,8 @@ test.each([
   ['1.234,5', ',', 1234.5],
   ['−.5', '.', -0.5],
   ['1.2E+3', '.', 1200],
-  ['12,34', '.', null],
+  ['98.1%', ',', 98.1],
+  ['1,2,3', '.', null],
   ['0x10', '.', null],
   ['1e999', '.', null],
   ['%', '.', null],
@@ -61,6 +62,19 @@ test('a workbook’s numbers read as they are shown, without losing digits', asy
   const {rows} = await sheetOf(workbookOf({Sheet1: [row]}));
   expect(rows[0].cells).toEqual(['99.8%', '0.0', '0041207', '88.456', '0.3']);
 });
+
+test.each([csvOf, table => workbookOf({Sheet1: table})])(
+  'a file that is read in many pieces loses no cell (%#)',
+  async save => {
+    const table = Array.from({length: 3000}, (_, n) => [
+      `${n}.5%`,
+      `${n}.0`,
+      `"Ñ", ${'é'.repeat(200)}`,
+    ]);
+    const {rows} = await sheetOf(save(table));
+    expect(rows).toEqual(table.map((cells, index) => ({line: index + 1, cells})));
+  },
+);
 
 test.each([
   ['INES MARIA MUNOZ', 'Inés Muñoz'],

@@ -10,6 +10,7 @@ import {workbookOf} from '../../support/importFiles';
 import {WAVE_SHEET} from '../../support/stationTables';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
+const TEXTS = 'xl/sharedStrings.xml';
 const folder = mkdtempSync(join(tmpdir(), 'preview-import-'));
 const program = join(folder, 'preview.cjs');
 
@@ -47,10 +48,11 @@ function swollenWorkbook(claimedSize) {
   return Buffer.concat([header, packed]);
 }
 
-async function withLastRow(xml) {
+async function withLastRow(xml, firstText = '') {
   const parts = unzipSync(await workbookOf({Sheet1: WAVE_SHEET}));
   const sheet = strFromU8(parts[SHEET]).replace('</sheetData>', `${xml}</sheetData>`);
-  return zipSync({...parts, [SHEET]: Buffer.from(sheet)});
+  const texts = strFromU8(parts[TEXTS]).replace('<t>', `<t>${firstText}`);
+  return zipSync({...parts, [SHEET]: Buffer.from(sheet), [TEXTS]: Buffer.from(texts)});
 }
 
 test('prints what it makes of each sample file', () => {
@@ -87,13 +89,31 @@ describe('under a memory cap', () => {
     ['millions of columns', () => ','.repeat(10 * MEGABYTE), '500 columns'],
     ['one byte too many', () => Buffer.alloc(10 * MEGABYTE + 1, 'a'), '10 MB'],
     ['a workbook that unpacks to a huge one', () => swollenWorkbook(150 * MEGABYTE), '100 MB'],
+    [
+      'one that repeats a long text',
+      () =>
+        withLastRow(
+          Array.from(
+            {length: 2000},
+            (_, n) => `<row r="${n + 9}"><c r="A${n + 9}" t="s"><v>0</v></c></row>`,
+          ).join(''),
+          'a'.repeat(100_000),
+        ),
+      '100 MB',
+    ],
     ['one that hides its size', () => swollenWorkbook(1000), '100 MB'],
     [
       'a cell in the far corner',
-      () => withLastRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+      () => withLastRow('<row r="1048576"><c r="Z1048576"><v>1</v></c></row>'),
       '4,000,000 cells',
     ],
-    ['a row far past the last', () => withLastRow('<row r="2000000000"/>'), '4,000,000 cells'],
+    ['a row far past the last', () => withLastRow('<row r="2000000000"/>'), 'damaged'],
+    [
+      'a workbook of too many rows',
+      () => withLastRow('<row><c r="A1"><v>1</v></c></row>'.repeat(100_000)),
+      '20,000 rows',
+    ],
+    ['millions of stray quotes', () => '"a"b'.repeat(2 * MEGABYTE), 'quotation mark'],
   ])('refuses %s', async (_what, content, limit) => {
     const {status, stdout, stderr} = previewContent(await content());
     expect({status, stdout, stderr}).toEqual({

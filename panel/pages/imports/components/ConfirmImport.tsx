@@ -13,7 +13,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A review's last row. It shows progress and failure, and joins the page's "Import all". */
+/** A review's last row, kept in view. It shows progress and failure, and joins the page's "Import all". */
 const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNode => {
   const {t} = useTranslation('imports');
   const {offer, finish} = useFileControls();
@@ -43,7 +43,7 @@ const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNo
   }, [disabled]);
 
   return (
-    <>
+    <Stack pos="sticky" bottom={0} py="sm" my={-12} bg="var(--card)" style={{zIndex: 2}}>
       {action.error && <Alert color="danger">{action.error}</Alert>}
       <Group justify="flex-end">
         <Stack gap={4} flex="1 1 240px">
@@ -60,7 +60,9 @@ const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNo
               />
             </>
           ) : (
-            <Text component="div" fz={13} c="dimmed">{children}</Text>
+            <Text component="div" fz={13} c="dimmed">
+              {children}
+            </Text>
           )}
         </Stack>
         <Button
@@ -70,7 +72,7 @@ const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNo
           {label}
         </Button>
       </Group>
-    </>
+    </Stack>
   );
 };
 

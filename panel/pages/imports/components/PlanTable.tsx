@@ -43,13 +43,16 @@ function columnOf<Values>(
             {earlier}
           </Text>
         )}
-        <Text size="sm" fw={isChanged || index === 0 ? 600 : 400} c={isChanged ? 'accent' : undefined}>
+        <Text
+          size="sm"
+          fw={isChanged || index === 0 ? 600 : 400}
+          c={isChanged ? 'accent' : undefined}>
           {value || '—'}
         </Text>
       </div>
     );
   };
-  return {title, numeric, cell};
+  return {title, numeric, cell, heading: <span style={{whiteSpace: 'nowrap'}}>{title}</span>};
 }
 
 /** What an import will do, row by row, with each changed value under the one that it replaces. */
@@ -63,9 +66,14 @@ const PlanTable = <Values,>({label, entries, columns, ...edits}: Props<Values>):
     .filter(({outcome}) => !chosen || outcome === chosen)
     .sort((a, b) => rankOf(a) - rankOf(b));
 
+  const filled = columns.filter(({text}) =>
+    entries.some(({before, after}) => text(after) || (before && text(before))),
+  );
+
   const result = ({outcome, kept, notes}: Entry<Values>): ReactNode => {
     const remarks = notes.map(({key, params}) => wording(key, params));
-    if (kept.length > 0) remarks.push(t('kept', {fields: kept.map(key => wording(key)).join(', ')}));
+    if (kept.length > 0)
+      remarks.push(t('kept', {fields: kept.map(key => wording(key)).join(', ')}));
     return (
       <Stack gap={2} align="flex-start">
         <Status tone={OUTCOME_TONES[outcome]} label={t(`outcomes.${outcome}`)} />
@@ -87,7 +95,7 @@ const PlanTable = <Values,>({label, entries, columns, ...edits}: Props<Values>):
         label={label}
         pageSize={10}
         rows={shown}
-        columns={[...columns.map(columnOf), {title: t('fields.result'), cell: result}]}
+        columns={[...filled.map(columnOf), {title: t('fields.result'), cell: result}]}
       />
       {(edits.replaceEdits || entries.some(({kept}) => kept.length > 0)) && (
         <Switch

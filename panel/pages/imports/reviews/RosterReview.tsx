@@ -1,7 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {phones} from '../../../../domain/access/records';
-import {chunksOf} from '../../../../domain/core/lists';
 import {importedValues} from '../../../../domain/imports/importedValues';
 import type {RosterRow} from '../../../../domain/imports/roster/rosterFile';
 import {
@@ -9,7 +8,7 @@ import {
   planRoster,
   type RosterEntry,
 } from '../../../../domain/imports/roster/rosterPlan';
-import {PEOPLE_PER_CALL} from '../../../../domain/imports/rowLists';
+import {partsByPerson} from '../../../../domain/imports/rowLists';
 import {useCompany} from '../../../../src/context/CompanyContext';
 import {useCall} from '../../../../src/hooks/data/useCall';
 import {useList} from '../../../../src/hooks/data/useList';
@@ -47,7 +46,7 @@ const RosterReview = ({reading: {rows, problems}}: ReviewProps<RosterRow>): Reac
 
   const run: RunImport = async showProgress => {
     const tally = await sendInParts(
-      chunksOf(rows, PEOPLE_PER_CALL),
+      partsByPerson(rows),
       part => call(importRoster, {rows: part, confirmed, replaceEdits}),
       showProgress,
     );

@@ -1,10 +1,9 @@
 import {Checkbox, Text} from '@mantine/core';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {chunksOf, groupBy} from '../../../../domain/core/lists';
 import {addDays, weekStartOf} from '../../../../domain/core/time';
 import {importedValues} from '../../../../domain/imports/importedValues';
-import {PEOPLE_PER_CALL} from '../../../../domain/imports/rowLists';
+import {partsByPerson} from '../../../../domain/imports/rowLists';
 import type {
   RosteredShift,
   ScheduleDetails,
@@ -74,9 +73,8 @@ const ScheduleReview = ({reading}: ReviewProps<RosteredShift, ScheduleDetails>):
   }
 
   const run: RunImport = async showProgress => {
-    const byPerson = [...groupBy(rows, row => row.transporterId).values()];
     const tally = await sendInParts(
-      chunksOf(byPerson, PEOPLE_PER_CALL).map(people => people.flat()),
+      partsByPerson(rows),
       part => call(importSchedule, {rows: part, replaceEdits}),
       showProgress,
     );
@@ -109,7 +107,9 @@ const ScheduleReview = ({reading}: ReviewProps<RosteredShift, ScheduleDetails>):
           <Checkbox
             c="var(--text)"
             label={t('schedule.publish')}
-            description={count > 0 ? t('schedule.otherDrafts', {count}) : t('schedule.publishDetail')}
+            description={
+              count > 0 ? t('schedule.otherDrafts', {count}) : t('schedule.publishDetail')
+            }
             checked={publish}
             onChange={event => setPublish(event.currentTarget.checked)}
           />

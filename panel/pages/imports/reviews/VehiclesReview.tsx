@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {chunksOf} from '../../../../domain/core/lists';
+import {compareText} from '../../../../domain/core/text';
 import {importedValues} from '../../../../domain/imports/importedValues';
 import {VANS_PER_CALL} from '../../../../domain/imports/rowLists';
 import type {VehicleRow} from '../../../../domain/imports/vehicles/vehiclesFile';
@@ -42,7 +43,9 @@ const VehiclesReview = ({reading: {rows, problems}}: ReviewProps<VehicleRow>): R
           <>
             <PlanTable
               label={t('titles.vehicles')}
-              entries={planVehicles({rows, replaceEdits}, data, row => row.vin)}
+              entries={planVehicles({rows, replaceEdits}, data, row => row.vin).sort((a, b) =>
+                compareText(a.after.label, b.after.label),
+              )}
               columns={[
                 {title: t('fields.label'), text: van => van.label},
                 {title: t('fields.plate'), text: van => van.plate},
