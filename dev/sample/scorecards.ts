@@ -44,8 +44,8 @@ export interface SampleResult extends Named {
 const chance = (seed: string): number => parseInt(hashOf(seed).slice(0, 4), 16) / 0x10000;
 
 function madeUpSlip(transporterId: string, week: string, metric: string): number {
-  const proneness = 0.08 + 0.45 * chance(transporterId) ** 2;
-  return Math.max(0, 1 - chance(transporterId + week + metric) / proneness);
+  const proneness = 0.08 + 0.4 * chance(transporterId) ** 2;
+  return Math.max(0, 1 - chance(transporterId + week + metric) / proneness) ** 2;
 }
 
 function lineOf(week: string, {transporterId, name, slips}: SampleResult): string[] {

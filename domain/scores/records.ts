@@ -61,7 +61,7 @@ export const scorePages = defineCollection({name: 'scorePages', schema: scorePag
 /** Who has been told of a week. It outlives the week, so that nobody is told twice. */
 export const scoreNotices = defineCollection({
   name: 'scoreNotices',
-  schema: companyRecord.extend({toldIds: z.array(id)}),
+  schema: companyRecord.extend({weekStart: day, toldIds: z.array(id)}),
 });
 
 export const targetSchema = z.object({

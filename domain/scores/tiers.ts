@@ -1,5 +1,3 @@
-import {searchable} from '../core/text';
-
 /** How a tier reads, whichever family it is from. */
 export type Grade = 'top' | 'good' | 'weak' | 'poor';
 
@@ -10,7 +8,7 @@ interface Tier {
 }
 
 const TIERS = new Map<string, Tier>([
-  ['fantastic plus', {rank: 0, grade: 'top'}],
+  ['fantasticplus', {rank: 0, grade: 'top'}],
   ['fantastic', {rank: 1, grade: 'top'}],
   ['great', {rank: 2, grade: 'good'}],
   ['fair', {rank: 3, grade: 'weak'}],
@@ -23,6 +21,13 @@ const TIERS = new Map<string, Tier>([
 
 /** Undefined for a word of another network's, which is shown as imported and never judged. */
 export const tierOf = (word: string | null | undefined): Tier | undefined =>
-  word ? TIERS.get(searchable(word.replace('+', ' plus').replace(/[_-]/, ' '))) : undefined;
+  word
+    ? TIERS.get(
+        word
+          .toLowerCase()
+          .replace('+', 'plus')
+          .replace(/[\s._-]/g, ''),
+      )
+    : undefined;
 
 export const isLow = (grade: Grade | undefined): boolean => grade === 'weak' || grade === 'poor';

@@ -29,7 +29,7 @@ test('a scorecard leads to coaching that is acknowledged and shown to work @scor
     await expect(driver.button('POD: 98.1%, Bronze, Target ≥ 99.5%')).toBeVisible();
     await expect(driver.button('Packages Delivered: No data')).toBeVisible();
     await expect(fact(driver, 'What cost the most points')).toContainText(
-      'Speeding Event Rate (per trip)−16 pts',
+      'Speeding Event Rate (per trip)−16.0 pts',
     );
     await driver.button('Back').click();
   });

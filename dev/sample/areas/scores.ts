@@ -21,74 +21,73 @@ import {
 } from '../scorecards';
 
 interface SampleWeek {
-  /** The first driver's, who is coached on photos and climbs to the top tier. */
-  slips: SampleResult['slips'];
-  notes?: {to: number; metric: string; topic: string; body: string}[];
+  weeksAgo: number;
+  /** Of the first drivers, in order. The first is coached on photos and climbs to the top tier. */
+  slips: SampleResult['slips'][];
+  notes?: {metric: string; topic: string; body: string}[];
 }
 
+const OLDEST = 5;
+
+/** In the order of import: the weeks that are filled in afterwards put nothing in the inboxes. */
 const WEEKS: SampleWeek[] = [
-  {slips: {POD: 0.9, 'CDF DPMO': 0.55, 'Speeding Event Rate': 0.3}},
   {
-    slips: {POD: 0.8},
+    weeksAgo: 4,
+    slips: [{POD: 0.8}, {'CDF DPMO': 0.6}],
     notes: [
       {
-        to: 0,
         metric: 'POD',
         topic: 'Delivery photos',
         body: 'A few photos were too dark to accept. Step back so the door shows, and use the flash after dusk.',
       },
-    ],
-  },
-  {
-    slips: {POD: 0.3, 'CDF DPMO': 0.1},
-    notes: [
       {
-        to: 5,
         metric: 'CDF DPMO',
         topic: 'Customer notes',
         body: 'Please read the delivery notes before you leave the van. Two customers asked for the side door.',
       },
     ],
   },
-  {slips: {POD: 0.1, DSB: 0.12}},
   {
-    slips: {POD: 0.05, 'Distractions Rate': 0.3, 'CDF DPMO': 0.08},
+    weeksAgo: 1,
+    slips: [{POD: 0.05, 'Distractions Rate': 0.27, 'CDF DPMO': 0.04}, {'CDF DPMO': 0.7}],
     notes: [
       {
-        to: 0,
         metric: 'Distractions Rate (per trip)',
         topic: 'Eyes on the road',
         body: 'Great work on your photos, Marisol! Next up: set your next stop before you pull away.',
       },
     ],
   },
+  {weeksAgo: 2, slips: [{POD: 0.2, DSB: 0.4}]},
+  {weeksAgo: 3, slips: [{POD: 0.4, 'CDF DPMO': 0.22}]},
+  {weeksAgo: OLDEST, slips: [{POD: 0.9, 'CDF DPMO': 0.3}]},
 ];
 
 export async function seedScores({company, owner, driver, drivers}: Sample): Promise<void> {
-  const startOf = (index: number): string =>
-    addDays(weekStartOf(company.today, 0), -7 * (WEEKS.length - index));
+  const startOf = (weeksAgo: number): string =>
+    addDays(weekStartOf(company.today, 0), -7 * weeksAgo);
   await company.call(owner, importScoreTargets, {
-    weekStart: startOf(0),
-    targets: rowsReadAs(targetsKind, thresholdsTable(weekLabelOf(startOf(0)))),
+    weekStart: startOf(OLDEST),
+    targets: rowsReadAs(targetsKind, thresholdsTable(weekLabelOf(startOf(OLDEST)))),
   });
 
-  for (const [index, {slips, notes = []}] of WEEKS.entries()) {
-    const weekStart = startOf(index);
+  for (const {weeksAgo, slips, notes = []} of WEEKS) {
+    const weekStart = startOf(weeksAgo);
     const week = weekLabelOf(weekStart);
     const wednesdayAfter = instantOf(addDays(weekStart, 10), '14:20', company.timezone);
     const then = company.with({now: () => Math.min(wednesdayAfter, Date.now())});
-    const people = drivers.map(each => (each.id === driver.id ? {...each, slips} : each));
+    const people = drivers.map((each, index) => ({...each, slips: slips[index]}));
     const sheet = sheetOf(rowsReadAs(scorecardKind, scorecardTable(week, people)));
     await then.call(owner, publishScoreWeek, {week, weekStart, sheet});
-    for (const {to, metric, ...note} of notes) {
-      const memberId = nth(drivers, to).id;
+    for (const [index, {metric, ...note}] of notes.entries()) {
+      const memberId = nth(drivers, index).id;
       await then.call(owner, sendCoachingNote, {...note, memberId, metricKey: metricKeyOf(metric)});
     }
   }
 
   const older = await company.read.list({
     collection: coachingNotes,
-    where: [['weekStart', '<', startOf(WEEKS.length - 1)]],
+    where: [['weekStart', '<', startOf(1)]],
   });
   for (const {id, memberId, sentAt} of older) {
     const reader = drivers.find(each => each.id === memberId) ?? driver;

@@ -2,6 +2,7 @@ import {groupBy} from '../../core/lists';
 import {Refusal} from '../../core/refusal';
 import {compareText, searchable} from '../../core/text';
 import {defineLayout, type FileKind, type Reading, type SourceFile} from '../../imports/fileKind';
+import {parseNumber} from '../../imports/table/cells';
 import {PERSON_NAME_HEADERS, TRANSPORTER_ID_HEADERS} from '../../imports/table/headers';
 import {findTable, type Table} from '../../imports/table/table';
 import {repeatCheck, type TableRow} from '../../imports/table/tableRow';
@@ -38,17 +39,17 @@ function shortText(row: Row, column: Field | number): string | null {
 }
 
 /** The text is the file's, except that a spreadsheet's decimal comma goes back to the point it was. */
-function cellOf(table: Table<Field>, row: Row, index: number, numeric: boolean): Cell {
+function cellOf(row: Row, index: number, numeric: boolean): Cell {
   if (row.text(index) === null) return {text: row.cells[index] ?? '', value: null};
   const text = shortText(row, index) ?? '';
   const value = numeric && text ? row.number(index) : null;
-  if (value === null || table.sheet.decimalMark === '.') return {text, value};
+  if (value === null || parseNumber(text, '.') === value) return {text, value};
   return {text: text.replace(/[.,]/g, mark => (mark === ',' ? '.' : ',')), value};
 }
 
-function resultOf(table: Table<Field>, row: Row, columns: MetricColumns): MetricResult {
+function resultOf(row: Row, columns: MetricColumns): MetricResult {
   const {key, label, index, numeric, tier = -1, score = -1, weight = -1} = columns;
-  const cell = cellOf(table, row, index, numeric);
+  const cell = cellOf(row, index, numeric);
   return {
     key,
     label,
@@ -82,8 +83,8 @@ function readTable(table: Table<Field>, weekOf: (row: Row) => string | null): Sc
       transporterId,
       name: shortText(row, 'name'),
       standing: shortText(row, 'standing'),
-      overall: cellOf(table, row, table.columns.overall ?? -1, true),
-      metrics: metrics.map(columns => resultOf(table, row, columns)),
+      overall: cellOf(row, table.columns.overall ?? -1, true),
+      metrics: metrics.map(columns => resultOf(row, columns)),
     };
   });
   for (const [week, {length}] of groupBy(rows, row => row.week)) {

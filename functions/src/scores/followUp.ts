@@ -10,11 +10,10 @@ import type {Change} from '../core/change';
 import {Reader} from '../core/reader';
 import type {Server} from '../core/server';
 import {transact} from '../core/transact';
-import {resultsOf, startingBetween, weeksBetween} from './revisions';
+import {resultsOf, startingBetween, weeksBetween, WRITES_A_COMMIT} from './revisions';
 
 /** How far one week's results reach into other weeks' badges and notes. */
 const REACH_DAYS = 7 * Math.max(STREAK_WEEKS - 1, WEEKS_FOLLOWED);
-const WRITES_A_COMMIT = 500;
 
 type Write = (change: Change) => void;
 

@@ -15,6 +15,9 @@ import {transact} from '../core/transact';
 /** Longer than a function may run, so no import is still writing a page of this age. */
 const ABANDONED_AFTER = 10 * MINUTE;
 
+/** For small records. Their index entries count toward a commit's size too. */
+export const WRITES_A_COMMIT = 500;
+
 export const weekIdOf = (orgId: string, weekStart: string): string => `${orgId}_${weekStart}`;
 
 const rowIdOf = (pageId: string, index: number): string => `${pageId}_${index}`;

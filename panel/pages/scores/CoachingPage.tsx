@@ -13,7 +13,7 @@ const CoachingPage = (): ReactNode => {
   const {can} = useCompany();
   const [draft, setDraft] = useState<Partial<CoachingDraft>>();
   const coaches = can('writeAll', 'coaching');
-  const seesNeeds = can('readAll', 'scores');
+  const seesNeeds = can('readAll', 'scores') && can('readAll', 'members');
   return (
     <Page
       title={t('titles.coaching')}

@@ -16,7 +16,7 @@ const CoachingScreen = (): ReactNode => {
   const {can} = useCompany();
   const navigate = useNavigate();
   const [tab, setTab] = useState<Tab>('needs');
-  const seesNeeds = can('readAll', 'scores');
+  const seesNeeds = can('readAll', 'scores') && can('readAll', 'members');
   return (
     <Screen
       title={t('titles.coaching')}

@@ -45,7 +45,7 @@ test('a republished week replaces the old one whole, and nobody is told twice', 
   await asOwner(removeScoreWeek, {weekStart: startOfWeek(38)});
   for (const stored of [scoreWeeks, scorePages, weeklyScores, badges])
     expect(await all(stored)).toEqual([]);
-  await publish(team, 38, [rita(), carl()]);
+  await publish(team, 38, [rita(), carl()], {weekStart: startOfWeek(39)});
   await publish(team, 38, [rita(), carl()], {weekStart: startOfWeek(37)});
   expect(await all(scoreWeeks)).toMatchObject([{week: '2026-W38', weekStart: startOfWeek(37)}]);
   expect(await storedRows()).toHaveLength(2);

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {CoachingDraft} from '../../../../domain/scores/callables';
 import {useComposer, useRecipients} from '../../../../src/hooks/scores/useCoaching';
 import {Form, FormText, FormValue} from '../../../components';
+import {useDiscardGuard} from '../../../components/useDiscardGuard';
 
 const OPTIONS_SHOWN = 50;
 
@@ -18,19 +19,14 @@ const Composer = ({
   const recipients = useRecipients();
   const {form, metrics, send} = useComposer(draft);
   const {control, formState} = form;
+  const discard = useDiscardGuard(formState.isDirty, onClose);
   return (
-    <Modal
-      opened
-      size="lg"
-      title={t('composer.title')}
-      closeOnClickOutside={false}
-      closeOnEscape={!formState.isDirty}
-      onClose={onClose}>
+    <Modal opened size="lg" title={t('composer.title')} onClose={discard}>
       <Form
         form={form}
         submitLabel={t('composer.submit')}
         onSubmit={note => send(note).then(onClose)}
-        onCancel={onClose}>
+        onCancel={discard}>
         <FormValue control={control} name="memberId">
           {field => (
             <Select

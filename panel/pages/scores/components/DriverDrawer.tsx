@@ -59,7 +59,11 @@ const DriverDrawer = ({place, weekStart, onClose}: Props): ReactNode => {
               {t('progress.costs')}
             </Text>
             {costs.map(({key, label, points}) => (
-              <Status key={key} tone="caution" label={`${label} ${t('pointsLost', {points})}`} />
+              <Status
+                key={key}
+                tone="caution"
+                label={`${label} ${t('pointsLost', {points: points.toFixed(1)})}`}
+              />
             ))}
           </Group>
         )}

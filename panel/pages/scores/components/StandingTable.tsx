@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IoArrowDown, IoArrowUp} from 'react-icons/io5';
 import type {Goal} from '../../../../domain/scores/metrics';
 import type {Place} from '../../../../domain/scores/standing';
+import {useCompany} from '../../../../src/context/CompanyContext';
 import {useScoreWording} from '../../../../src/hooks/scores/useScoreWording';
 import type {StandingView} from '../../../../src/hooks/scores/useStandingView';
 import {DataTable, Status, type Column} from '../../../components';
@@ -19,6 +20,7 @@ interface Props {
 
 const StandingTable = ({view, goals, onOpen}: Props): ReactNode => {
   const {t} = useTranslation('scores');
+  const {can} = useCompany();
   const words = useScoreWording();
 
   function sortable(title: string, metricKey: string | null): Omit<Column<Place>, 'cell'> {
@@ -31,7 +33,7 @@ const StandingTable = ({view, goals, onOpen}: Props): ReactNode => {
         fw="inherit"
         ta="inherit"
         c={active ? 'accent' : 'inherit'}
-        miw={Math.min(title.length * 6, 120)}
+        miw={Math.min(title.length * 5, 96)}
         onClick={() => view.change({metricKey, worstFirst: active && !view.worstFirst})}>
         {title}{' '}
         {active && <Arrow role="img" aria-label={order} style={{verticalAlign: 'middle'}} />}
@@ -53,7 +55,7 @@ const StandingTable = ({view, goals, onOpen}: Props): ReactNode => {
               <Anchor component="button" size="sm" fw={600} ta="left" onClick={() => onOpen(place)}>
                 {place.displayName}
               </Anchor>
-              {!place.member && <Status label={t('team.unmatched')} />}
+              {!place.member && can('readAll', 'members') && <Status label={t('team.unmatched')} />}
             </Group>
           ),
         },

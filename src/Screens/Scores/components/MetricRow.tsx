@@ -10,7 +10,7 @@ import {useScoreWording} from '../../../hooks/scores/useScoreWording';
 
 const ICONS: Record<Grade, IconName> = {
   top: 'checkmark',
-  good: 'thumbs-up-outline',
+  good: 'flag-outline',
   weak: 'alert',
   poor: 'warning-outline',
 };

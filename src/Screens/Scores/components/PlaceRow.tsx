@@ -5,6 +5,7 @@ import {gradeOf, resultIn, type Goal} from '../../../../domain/scores/metrics';
 import type {Place} from '../../../../domain/scores/standing';
 import {Card, Icon, Pill, Stack, Text} from '../../../Components';
 import {radius} from '../../../constant/measures';
+import {useCompany} from '../../../context/CompanyContext';
 import {gradeTone} from '../../../hooks/scores/tones';
 import {useScoreWording} from '../../../hooks/scores/useScoreWording';
 import {useNavigate} from '../../../Navigations/useNavigate';
@@ -19,6 +20,7 @@ interface Props {
 
 const PlaceRow = ({place, metric, weekStart}: Props): ReactNode => {
   const {t} = useTranslation('scores');
+  const {can} = useCompany();
   const words = useScoreWording();
   const navigate = useNavigate();
   const {transporterId: scoreId, displayName: name, member} = place;
@@ -36,7 +38,9 @@ const PlaceRow = ({place, metric, weekStart}: Props): ReactNode => {
         <Text variant="strong">{name}</Text>
         <Stack row wrap gap={6}>
           <TierPill tier={place.standing} />
-          {!member && <Pill icon="unlink-outline" label={t('team.unmatched')} />}
+          {!member && can('readAll', 'members') && (
+            <Pill icon="unlink-outline" label={t('team.unmatched')} />
+          )}
           {movement && (
             <Text variant="caption" color={movement.tone}>
               {movement.text}

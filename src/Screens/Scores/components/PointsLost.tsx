@@ -19,7 +19,7 @@ const PointsLost = ({row}: {row: ScoreRow}): ReactNode => {
             <Stack row>
               <Text grow>{label}</Text>
               <Text variant="label" color="caution">
-                {t('pointsLost', {points})}
+                {t('pointsLost', {points: points.toFixed(1)})}
               </Text>
             </Stack>
             <ProgressBar share={points / costliest.points} tone="caution" />

@@ -43,7 +43,7 @@ const TrendChart = ({weeks, readingOf}: Props): ReactNode => {
             data={values.map(value => ({
               value: 100 * (FLOOR + (1 - FLOOR) * (range ? (value - low) / range : 0.5)),
             }))}
-            maxValue={100}
+            maxValue={110}
             width={width}
             height={HEIGHT}
             spacing={column}
