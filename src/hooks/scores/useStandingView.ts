@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {matchesSearch} from '../../../domain/core/text';
 import type {Goal} from '../../../domain/scores/metrics';
@@ -33,7 +33,7 @@ export function useStandingView(standing: Standing | undefined): StandingView {
     metricKey: null,
     worstFirst: false,
   });
-  const {group, search, metricKey, worstFirst} = useDeferredValue(view);
+  const {group, search, metricKey, worstFirst} = view;
   const metric = standing?.goals.find(goal => goal.key === metricKey);
   const groups = useMemo(() => {
     const all = standing?.places ?? [];

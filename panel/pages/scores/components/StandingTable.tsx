@@ -50,6 +50,7 @@ const StandingTable = ({view, goals, onOpen}: Props): ReactNode => {
         {title: t('team.rank'), numeric: true, cell: place => place.rank},
         {
           title: t('driver'),
+          sticky: true,
           cell: place => (
             <Group gap={6} miw={170}>
               <Anchor component="button" size="sm" fw={600} ta="left" onClick={() => onOpen(place)}>
