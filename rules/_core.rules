@@ -55,10 +55,19 @@ function readsRecord(record, position) {
     || readsAll(record.orgId, position);
 }
 
+// A request that a dead link held back mustn't overwrite what the same phone has written since.
+function isLatest(revision) {
+  return revision.size() == 2 && isUuid(revision.run) && revision.count is int
+    && (resource == null
+      || resource.data.get(['revision', 'run'], '') != revision.run
+      || resource.data.revision.count <= revision.count);
+}
+
 // The incoming record is the caller's own and has exactly these fields beside the common ones.
 function isOwnedWith(fields) {
   let all = fields.concat(['orgId', 'ownerUid', 'memberId', 'updatedAt']);
-  return incoming().keys().toSet() == all.toSet()
+  return incoming().keys().removeAll(['revision']).toSet() == all.toSet()
+    && (!('revision' in incoming()) || isLatest(incoming().revision))
     && incoming().ownerUid == request.auth.uid
     && incoming().memberId == myId(incoming().orgId)
     && incoming().updatedAt == request.time;

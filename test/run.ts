@@ -7,15 +7,17 @@ import {builtPages, startWeb} from '../dev/stack/web';
 
 const [part = 'all', ...passedOn] = process.argv.slice(2);
 
+const SOAK = ['tsx', 'test/soak/main.ts'];
 const SUITES: Record<string, string[][]> = {
-  all: [['jest'], ['playwright', 'test', '--project=e2e']],
+  all: [['jest'], [...SOAK, '--seed=1', '--actions=150'], ['playwright', 'test', '--project=e2e']],
   server: [['jest', '--selectProjects=server', '--runInBand', ...passedOn]],
   e2e: [['playwright', 'test', '--project=e2e', ...passedOn]],
+  soak: [[...SOAK, ...passedOn]],
   screenshots: [['playwright', 'test', '--project=screenshots', ...passedOn]],
 };
 
 runCommand(async onExit => {
-  const inBrowser = part !== 'server';
+  const inBrowser = SUITES[part].some(([program]) => program === 'playwright');
   if (inBrowser) findChromium();
   await Promise.all([
     emulatorsAreRunning().then(running => running || startEmulators(onExit)),

@@ -3,7 +3,8 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {json, Router, type Request, type Response} from 'express';
 import {LINK_PATH, type LinkState} from './linkState';
 
-const OVER_THE_AIR = /^\/(generate_204|google\.|v1\/|demo-|\w+\.googleapis\.com|media\/|push\/)/;
+export const OVER_THE_AIR =
+  /^\/(generate_204|google\.|v1\/|demo-|\w+\.googleapis\.com|media\/|push\/)/;
 const WEAK_ROUND_TRIP = 400;
 const WEAK_BYTES_PER_MILLI = 50;
 const CUT_MILLIS = 3000;

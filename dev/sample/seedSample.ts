@@ -1,3 +1,4 @@
+import {seedAccess} from './areas/access';
 import {seedAnnouncements} from './areas/announcements';
 import {seedChat} from './areas/chat';
 import {seedDispatch} from './areas/dispatch';
@@ -25,6 +26,7 @@ const AREAS = [
   seedScores,
   seedFuel,
   seedWeather,
+  seedAccess,
 ];
 
 /** A lively company dated from today, and a second one that is just starting. */

@@ -1,10 +1,14 @@
-import {TZDate} from '@date-fns/tz';
+import {tzOffset} from '@date-fns/tz';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const wallClock = (at: number, timezone: string): string => new TZDate(at, timezone).toISOString();
+const offsetAt = (at: number, timezone: string): number =>
+  tzOffset(timezone, new Date(at)) * MINUTE;
+
+const wallClock = (at: number, timezone: string): string =>
+  new Date(at + offsetAt(at, timezone)).toISOString();
 
 export const dayAt = (at: number, timezone: string): string => wallClock(at, timezone).slice(0, 10);
 
@@ -18,17 +22,12 @@ export const minutesOf = (time: string): number =>
 export const addMinutes = (time: string, minutes: number): string =>
   new Date((minutesOf(time) + minutes) * MINUTE).toISOString().slice(11, 16);
 
+/** When the clocks change, a repeated time is its first occurrence and a skipped one moves forward. */
 export function instantOf(day: string, time: string, timezone: string): number {
-  const date = new Date(day);
-  const minutes = minutesOf(time);
-  return new TZDate(
-    date.getUTCFullYear(),
-    date.getUTCMonth(),
-    date.getUTCDate(),
-    Math.floor(minutes / 60),
-    minutes % 60,
-    timezone,
-  ).getTime();
+  const wall = Date.parse(day) + minutesOf(time) * MINUTE;
+  const byOldOffset = wall - offsetAt(wall - DAY, timezone);
+  const byNewOffset = wall - offsetAt(wall + DAY, timezone);
+  return [byOldOffset, byNewOffset].find(at => at + offsetAt(at, timezone) === wall) ?? byOldOffset;
 }
 
 // Days are counted in UTC, where each has 24 hours whatever zone this code runs in.

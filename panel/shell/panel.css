@@ -42,6 +42,9 @@ body {
 
 @media print {
   /* Paper is light whatever the screen's theme. */
+  :root {
+    color-scheme: light !important;
+  }
   body {
     --mantine-color-body: var(--paper);
     --mantine-color-text: var(--ink);
@@ -54,6 +57,8 @@ body {
     display: none !important;
   }
   main {
+    min-height: 0 !important;
     padding: 0 !important;
+    transition: none !important;
   }
 }

@@ -11,17 +11,30 @@ const COMPLETION_LIFE = 8 * DAY;
 
 type Work<Result> = (change: Change) => Result | Promise<Result>;
 
+const MAX_TRIES = 3;
+
+/** A query that loses a race for a lock can end this way, which the SDK doesn't retry by itself. */
+const wasClosedUnderIt = (error: unknown): boolean =>
+  String(error).includes('Transaction is invalid or closed');
+
 async function commit<Result>(
   server: Server,
   orgId: string,
   work: (change: Change, transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
-  const {result, notices} = await server.db.runTransaction(async transaction => {
-    const change = new Change(server.db, orgId, transaction);
-    const outcome = await work(change, transaction);
-    change.applyTo(transaction);
-    return {result: outcome, notices: change.notices};
-  });
+  let tries = 0;
+  const attempt = (): Promise<{result: Result; notices: Change['notices']}> =>
+    server.db
+      .runTransaction(async transaction => {
+        const change = new Change(server.db, orgId, transaction);
+        const outcome = await work(change, transaction);
+        change.applyTo(transaction);
+        return {result: outcome, notices: change.notices};
+      })
+      .catch(error =>
+        wasClosedUnderIt(error) && (tries += 1) < MAX_TRIES ? attempt() : Promise.reject(error),
+      );
+  const {result, notices} = await attempt();
   if (notices.length > 0) {
     // The change stands and the inbox has the notice, so a failed push mustn't fail the action.
     await pushNotices(server, orgId, notices).catch(error => logger.error('Push failed', error));

@@ -103,6 +103,11 @@ export class LiveData {
     return this.saved.remove(unwanted);
   }
 
+  /** Spares what open screens are showing: the rules will answer for those. */
+  forgetUnwatched(unwanted: (key: string) => boolean): Promise<void> {
+    return this.forget(key => unwanted(key) && !this.watches.get(key)?.watchers);
+  }
+
   private entry(key: string): Entry | undefined {
     return this.queryClient.getQueryData([key]);
   }

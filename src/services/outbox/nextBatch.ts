@@ -1,8 +1,9 @@
 import {isFailed, type Item} from './item';
 
 const MAX_BATCH = 25;
-/** The rules may look up 20 documents for one batch, and the member's own is one of them. */
-const MAX_LOOK_UPS = 18;
+/** The rules may look up 20 documents for one batch. These fields name them. */
+const MAX_LOOK_UPS = 20;
+const LOOKED_UP = ['orgId', 'subjectId', 'channelId', 'signatureId'];
 /** After this many failed tries an item travels alone, in case it is what fails the batch. */
 const TRIES_IN_COMPANY = 2;
 
@@ -11,10 +12,6 @@ function laneOf({path}: Item): string | undefined {
   const [, parentId, nested] = path.split('/');
   return nested && `${parentId}/${nested}`;
 }
-
-/** The document that the rules will look up for this item, as far as its ids tell. */
-const lookUpOf = (item: Item): unknown =>
-  laneOf(item) ?? item.fields.subjectId ?? item.fields.channelId ?? item.orgId;
 
 /** The records to send in the next commit, oldest first. */
 export function nextBatch(
@@ -32,7 +29,8 @@ export function nextBatch(
       continue;
     }
     if (suspect(item) || item.tries >= TRIES_IN_COMPANY) return batch.length > 0 ? batch : [item];
-    if (batch.length === MAX_BATCH || lookUps.add(lookUpOf(item)).size > MAX_LOOK_UPS) break;
+    for (const field of LOOKED_UP) lookUps.add(item.fields[field] ?? item.orgId);
+    if (batch.length === MAX_BATCH || lookUps.size > MAX_LOOK_UPS) break;
     batch.push(item);
   }
   return batch;

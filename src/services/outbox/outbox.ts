@@ -37,6 +37,8 @@ export class Outbox {
   /** Entries that can't be read. They stay on disk. */
   readonly unreadable = new Observable(0);
   private writing: Promise<unknown> = Promise.resolve();
+  private readonly run = newUuid();
+  private revisions = 0;
   private loading: Promise<void> | undefined;
   private readonly lingering = new Set<ReturnType<typeof setTimeout>>();
 
@@ -81,7 +83,14 @@ export class Outbox {
         savedAt: Date.now(),
         collection: collection.name,
         path,
-        fields: {...outgoing.fields, orgId, ownerUid: uid, memberId: memberIdOf(orgId, uid)},
+        fields: {
+          ...outgoing.fields,
+          orgId,
+          ownerUid: uid,
+          memberId: memberIdOf(orgId, uid),
+          // Lets the rules turn away an older version that a dead link delivers late.
+          ...(replaceable && {revision: {run: this.run, count: (this.revisions += 1)}}),
+        },
         serverTimes: serverTimeFields(collection),
         replaceable,
         recordSent: false,

@@ -2,7 +2,9 @@ import {startHeadlessPhone, until} from '../../../dev/headless/headlessPhone';
 import {createMemoryFiles, temporaryFile} from '../../../dev/headless/memoryFiles';
 import {files} from '../../../domain/files/records';
 import {receiptIdOf, receipts} from '../../../domain/receipts/records';
+import {availability} from '../../../domain/schedule/availability';
 import {createMemoryStore} from '../../../src/services/data/memoryStore';
+import {createFirestoreTransport} from '../../../src/services/outbox/firestoreTransport';
 import {syncStateOf} from '../../../src/services/outbox/item';
 import {createTeam} from '../../support/team';
 
@@ -85,4 +87,25 @@ test('an item waits through another user’s session for its own user', async ()
   expect(await team.company.read.list({collection: receipts})).toMatchObject([
     {ownerUid: team.driver.uid},
   ]);
+});
+
+test('an older version that arrives late does not overwrite a newer one', async () => {
+  const state = monday =>
+    phone.outbox.add(scope, {
+      collection: availability,
+      id: team.driver.id,
+      fields: {weekly: {1: monday}, dates: {}},
+    });
+  await state('preferred');
+  const older = phone.outbox.items.get();
+  await state('unavailable');
+  await phone.signIn(team.driver);
+  await settled();
+
+  await expect(createFirestoreTransport(phone.firebase.lite).commit(older)).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+  expect(await team.company.read.get(availability, team.driver.id)).toMatchObject({
+    weekly: {1: 'unavailable'},
+  });
 });

@@ -35,3 +35,9 @@ test('a week starts on the company’s chosen day', () => {
   expect(weekStartOf('2027-01-03', 0)).toBe('2027-01-03');
   expect(weekStartOf('2027-01-03', 1)).toBe('2026-12-28');
 });
+
+test('a repeated time is its first occurrence, and a skipped one moves forward', () => {
+  expect(instantOf('2027-11-07', '01:30', 'America/Chicago')).toBe(Date.parse('2027-11-07T06:30Z'));
+  expect(instantOf('2027-03-14', '02:30', 'America/Chicago')).toBe(Date.parse('2027-03-14T08:30Z'));
+  expect(instantOf('2027-03-14', '06:00', 'America/Chicago')).toBe(Date.parse('2027-03-14T11:00Z'));
+});
