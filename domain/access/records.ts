@@ -76,6 +76,8 @@ const accountSchema = z.object({
   id,
   updatedAt: instant,
   memberships: z.array(membershipSchema),
+  /** Every company that they have a member document in, active or not. It only grows. */
+  orgIds: z.array(id).default([]),
   factorId: z.string().nullable().default(null),
   /** A recovery code was used, and only its ticket can pin the next factor. */
   recovering: z.boolean().optional(),

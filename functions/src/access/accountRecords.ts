@@ -3,10 +3,13 @@ import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
 import {
   accounts,
   MAX_COMPANIES_PER_USER,
+  memberIdOf,
   members,
   orgs,
   type Account,
+  type Member,
   type Membership,
+  type Org,
 } from '../../../domain/access/records';
 import {parseStored, type Collection} from '../../../domain/core/collection';
 import {groupBy, indexById} from '../../../domain/core/lists';
@@ -45,33 +48,54 @@ export async function requireRoom(
   }
 }
 
+function membershipsAmong(own: readonly Member[], companies: Map<string, Org>): Membership[] {
+  return own
+    .flatMap(({active, orgId, role, grants, displayName}) => {
+      const org = companies.get(orgId);
+      return active && org ? [{orgId, role, grants, displayName, orgName: org.name}] : [];
+    })
+    .sort((a, b) => compareText(a.orgName, b.orgName));
+}
+
+/** A user, and perhaps a company that their account doesn't list yet. */
+export type Affected = Pick<Member, 'userId'> & Partial<Pick<Member, 'orgId'>>;
+
 /**
- * Copies memberships from member documents to accounts, and the pinned factor the other way, for up
- * to 30 users. It looks again after writing, in case another company changed one of them meanwhile.
+ * Copies memberships from member documents to accounts, and the pinned factor the other way. It
+ * looks again after writing, in case another company changed one of these users meanwhile.
  */
 export async function alignAccounts(
   server: Server,
-  uids: readonly string[],
+  affected: readonly Affected[],
 ): Promise<Map<string, Account>> {
-  const [held, {docs}] = await Promise.all([
-    readAccounts(server, uids),
-    server.db.collection(members.name).where('userId', 'in', uids).get(),
-  ]);
-  const everyMember = docs.flatMap(doc => parseStored(members, doc.id, doc.data()) ?? []);
-  const orgIds = everyMember.map(member => member.orgId);
-  const companies = await readAcrossCompanies(server, orgs, orgIds);
-  const byUser = groupBy(everyMember, member => member.userId);
+  const byUser = groupBy(affected, each => each.userId);
+  const held = await readAccounts(server, [...byUser.keys()]);
+  const users = [...byUser].map(([uid, named]) => {
+    const known = held.get(uid)?.orgIds ?? [];
+    const orgIds = [...new Set([...known, ...named.flatMap(each => each.orgId ?? [])])];
+    const memberIds = orgIds.map(orgId => memberIdOf(orgId, uid));
+    return {uid, orgIds, memberIds, joined: orgIds.length > known.length};
+  });
+  const everyMember = await readAcrossCompanies(
+    server,
+    members,
+    users.flatMap(user => user.memberIds),
+  );
+  const companies = await readAcrossCompanies(
+    server,
+    orgs,
+    users.flatMap(user => user.orgIds),
+  );
 
   const fixes: [DocumentReference, object][] = [];
-  for (const uid of uids) {
-    const own = byUser.get(uid) ?? [];
-    const memberships = own.flatMap(({active, orgId, role, grants, displayName}): Membership[] => {
-      const org = companies.get(orgId);
-      return active && org ? [{orgId, role, grants, displayName, orgName: org.name}] : [];
-    });
-    memberships.sort((a, b) => compareText(a.orgName, b.orgName));
-    if (!isDeepStrictEqual(memberships, held.get(uid)?.memberships)) {
-      fixes.push([accountRef(server, uid), {memberships}]);
+  for (const {uid, orgIds, memberIds, joined} of users) {
+    const own = memberIds.flatMap(id => everyMember.get(id) ?? []);
+    const memberships = membershipsAmong(own, companies);
+    if (joined || !isDeepStrictEqual(memberships, held.get(uid)?.memberships ?? [])) {
+      fixes.push([
+        accountRef(server, uid),
+        {memberships, orgIds: FieldValue.arrayUnion(...orgIds)},
+      ]);
     }
     const factorId = held.get(uid)?.factorId ?? null;
     for (const {id} of own.filter(member => member.factorId !== factorId)) {
@@ -85,5 +109,5 @@ export async function alignAccounts(
     batch.set(ref, {...fields, updatedAt: FieldValue.serverTimestamp()}, {merge: true});
   }
   await batch.commit();
-  return alignAccounts(server, uids);
+  return alignAccounts(server, affected);
 }

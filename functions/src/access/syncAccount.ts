@@ -10,11 +10,11 @@ import {staleAccounts, type Member} from '../../../domain/access/records';
 import type {Job} from '../core/area';
 import type {Change} from '../core/change';
 import type {Server} from '../core/server';
-import {alignAccounts} from './accountRecords';
+import {alignAccounts, type Affected} from './accountRecords';
 import {createPacer, inGroups} from './pacing';
 
-/** The most values that an `in` filter takes. */
-const GROUP_SIZE = 30;
+/** The most users that Firebase Auth looks up in one request. */
+const GROUP_SIZE = 100;
 /** Claims updates that someone waits for. The rest are left to the job, or to each user's own app. */
 const UPDATES_IN_A_CALL = 50;
 const UPDATES_IN_A_JOB = 2000;
@@ -23,13 +23,13 @@ export const markStale = (change: Change, {id, userId}: Pick<Member, 'id' | 'use
   change.set(staleAccounts, {id, userId});
 
 /** Returns a function that brings users in line, or resolves to false once `updates` are used up. */
-function createSync(server: Server, updates: number): (uids: string[]) => Promise<boolean> {
+function createSync(server: Server, updates: number): (affected: Affected[]) => Promise<boolean> {
   const pace = createPacer();
   let left = updates;
-  return async function sync(uids) {
-    const aligned = await alignAccounts(server, uids);
+  return async function sync(affected) {
+    const aligned = await alignAccounts(server, affected);
     const membershipsOf = (uid: string) => aligned.get(uid)?.memberships ?? [];
-    const {users} = await server.auth.getUsers(uids.map(uid => ({uid})));
+    const {users} = await server.auth.getUsers([...aligned.keys()].map(uid => ({uid})));
     const behind = users.filter(
       ({uid, customClaims}) => !claimsMatch(customClaims?.orgs, membershipsOf(uid)),
     );
@@ -40,7 +40,7 @@ function createSync(server: Server, updates: number): (uids: string[]) => Promis
       await pace();
       await server.auth.setCustomUserClaims(uid, claimsFor(membershipsOf(uid)));
     }
-    return sync(uids);
+    return sync(affected);
   };
 }
 
@@ -48,7 +48,7 @@ async function clearMarks(server: Server, marks: DocumentSnapshot[], updates: nu
   const sync = createSync(server, updates);
   await inGroups(marks, GROUP_SIZE, async group => {
     try {
-      if (!(await sync([...new Set(group.map((mark): string => mark.get('userId')))]))) return;
+      if (!(await sync(group.map(mark => mark.data() as Affected)))) return;
       const batch = server.db.batch();
       // A mark that was written again stands for a newer change, and must stay.
       for (const {ref, updateTime} of group) batch.delete(ref, {lastUpdateTime: updateTime});
@@ -60,7 +60,7 @@ async function clearMarks(server: Server, marks: DocumentSnapshot[], updates: nu
 }
 
 export async function syncAccount(server: Server, uid: string): Promise<void> {
-  await createSync(server, UPDATES_IN_A_CALL)([uid]);
+  await createSync(server, UPDATES_IN_A_CALL)([{userId: uid}]);
 }
 
 /** Call it once a change to these members has committed. What it can't finish, the job does. */
