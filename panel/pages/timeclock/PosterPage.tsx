@@ -1,4 +1,4 @@
-import {Button} from '@mantine/core';
+import {Box, Button} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoPrintOutline} from 'react-icons/io5';
@@ -48,11 +48,11 @@ const PosterPage = (): ReactNode => {
   );
   return (
     <>
-      <div className="no-print">
+      <Box className="no-print" mb="md">
         <Page title={t('titles.poster')} summary={t('poster.summary')} actions={actions}>
           <Loaded source={poster}>{() => null}</Loaded>
         </Page>
-      </div>
+      </Box>
       {poster.data && <PosterSheet poster={poster.data} />}
     </>
   );

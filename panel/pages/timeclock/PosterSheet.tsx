@@ -17,15 +17,7 @@ const PosterSheet = ({poster: {value, edition, issuedAt}}: {poster: Poster}): Re
   const {org} = useCompany();
   const issued = useFormat().day(dayAt(issuedAt, org.timezone), 'withYear');
   return (
-    <Paper
-      withBorder
-      radius="lg"
-      p="xl"
-      mt="md"
-      maw={640}
-      mx="auto"
-      bg="var(--paper)"
-      c="var(--ink)">
+    <Paper withBorder radius="lg" p="xl" maw={640} mx="auto" bg="var(--paper)" c="var(--ink)">
       <Stack align="center">
         <Group gap="sm" wrap="nowrap">
           <img src={mark} alt="Vanward" width={40} height={40} />
