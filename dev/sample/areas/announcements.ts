@@ -1,6 +1,6 @@
 import {sendAnnouncement} from '../../../domain/announcements/callables';
-import {addDays, instantOf, MINUTE} from '../../../domain/core/time';
-import {acknowledgeAs} from '../acknowledging';
+import {addDays, instantOf} from '../../../domain/core/time';
+import {acknowledgeAll} from '../acknowledging';
 import type {Sample} from '../sample';
 
 export async function seedAnnouncements({
@@ -34,15 +34,6 @@ export async function seedAnnouncements({
     const {announcementId: id} = await company
       .with({now: () => at})
       .call(owner, sendAnnouncement, {...text, isPolicy: acknowledgedBy.length > 0});
-    await Promise.all(
-      acknowledgedBy.map((person, index) =>
-        acknowledgeAs(
-          company,
-          person,
-          {type: 'announcement', id},
-          {at: at + (index + 1) * 23 * MINUTE},
-        ),
-      ),
-    );
+    await acknowledgeAll(company, acknowledgedBy, {type: 'announcement', id}, at);
   }
 }

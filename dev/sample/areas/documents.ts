@@ -1,5 +1,5 @@
-import {addDays, HOUR, instantOf, MINUTE} from '../../../domain/core/time';
-import {acknowledgeAs} from '../acknowledging';
+import {addDays, HOUR, instantOf} from '../../../domain/core/time';
+import {acknowledgeAll, acknowledgeAs} from '../acknowledging';
 import type {Person} from '../localCompany';
 import {pdfOf, publishAs, uploadAs} from '../publishing';
 import type {Sample} from '../sample';
@@ -40,25 +40,25 @@ export async function seedDocuments({company, owner, dispatcher, drivers}: Sampl
   ): Promise<string> {
     const at = instantOf(addDays(company.today, -daysAgo), '07:30', company.timezone);
     const document = await publishAs(company.with({now: () => at}), owner, fields);
-    await Promise.all(
-      [dispatcher, ...signers].map((signer, index) =>
-        acknowledgeAs(company, signer, document, {
-          at: at + HOUR + index * 37 * MINUTE,
-          signed: document.requiresSignature,
-        }),
-      ),
-    );
+    const people = [dispatcher, ...signers];
+    await (document.requiresSignature
+      ? Promise.all(
+          people.map((signer, index) =>
+            acknowledgeAs(company, signer, document, {at: at + (index + 1) * HOUR, signed: true}),
+          ),
+        )
+      : acknowledgeAll(company, people, document, at));
     return document.id;
   }
 
   const agreement = {title: 'Vehicle use agreement', requiresSignature: true};
   const guide = 'Winter driving guide';
   await Promise.all([
-    publish(64, {...agreement, body: AGREEMENT}, drivers.slice(0, 2)).then(documentId =>
+    publish(64, {...agreement, body: AGREEMENT}, drivers.slice(0, 1)).then(documentId =>
       publish(
         2,
         {...agreement, documentId, body: `${AGREEMENT}\n\n${ADDED_TERM}`},
-        drivers.slice(1, 8),
+        drivers.slice(1, 5),
       ),
     ),
     publish(30, {title: 'Dog safety', body: DOGS}, drivers.slice(0, 22)),
