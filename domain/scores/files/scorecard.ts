@@ -39,17 +39,19 @@ function shortText(row: Row, column: Field | number): string | null {
 }
 
 /** The text is the file's, except that a spreadsheet's decimal comma goes back to the point it was. */
-function cellOf(row: Row, index: number, numeric: boolean): Cell {
+function cellOf(table: Table<Field>, row: Row, index: number, numeric: boolean): Cell {
   if (row.text(index) === null) return {text: row.cells[index] ?? '', value: null};
   const text = shortText(row, index) ?? '';
   const value = numeric && text ? row.number(index) : null;
-  if (value === null || parseNumber(text, '.') === value) return {text, value};
+  const endsInDecimalComma = table.sheet.decimalMark === ',' && /,[^.]*$/.test(text);
+  const marksAreSwapped = endsInDecimalComma || parseNumber(text, '.') !== value;
+  if (value === null || !marksAreSwapped) return {text, value};
   return {text: text.replace(/[.,]/g, mark => (mark === ',' ? '.' : ',')), value};
 }
 
-function resultOf(row: Row, columns: MetricColumns): MetricResult {
+function resultOf(table: Table<Field>, row: Row, columns: MetricColumns): MetricResult {
   const {key, label, index, numeric, tier = -1, score = -1, weight = -1} = columns;
-  const cell = cellOf(row, index, numeric);
+  const cell = cellOf(table, row, index, numeric);
   return {
     key,
     label,
@@ -62,12 +64,14 @@ function resultOf(row: Row, columns: MetricColumns): MetricResult {
 
 /** Heaviest metric first, so that the order is the same however the columns were arranged. */
 function inOrderOfWeight(rows: ScorecardRow[]): ScorecardRow[] {
-  const weights = new Map<string, number>();
-  for (const {key, weight} of rows.flatMap(row => row.metrics))
-    weights.set(key, (weights.get(key) ?? 0) + (weight ?? -1));
-  const order = [...weights]
-    .sort(([a, ofA], [b, ofB]) => ofB - ofA || compareText(a, b))
-    .map(([key]) => rows[0]?.metrics.findIndex(result => result.key === key) ?? -1);
+  const order = (rows[0]?.metrics ?? [])
+    .map(({key}, index) => {
+      // The median, since a driver who lacks some metrics has outsize weights on the rest.
+      const weights = rows.map(row => row.metrics[index]?.weight ?? -1).sort((a, b) => a - b);
+      return {key, index, weight: weights[Math.floor(weights.length / 2)] ?? -1};
+    })
+    .sort((a, b) => b.weight - a.weight || compareText(a.key, b.key))
+    .map(({index}) => index);
   return rows.map(row => ({...row, metrics: order.flatMap(index => row.metrics[index] ?? [])}));
 }
 
@@ -83,8 +87,8 @@ function readTable(table: Table<Field>, weekOf: (row: Row) => string | null): Sc
       transporterId,
       name: shortText(row, 'name'),
       standing: shortText(row, 'standing'),
-      overall: cellOf(row, table.columns.overall ?? -1, true),
-      metrics: metrics.map(columns => resultOf(row, columns)),
+      overall: cellOf(table, row, table.columns.overall ?? -1, true),
+      metrics: metrics.map(columns => resultOf(table, row, columns)),
     };
   });
   for (const [week, {length}] of groupBy(rows, row => row.week)) {
