@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findVans, VAN_FILTERS, type VanFilter} from '../../../domain/fleet/vanFilters';
 import type {Vehicle} from '../../../domain/fleet/vehicles';
@@ -16,8 +16,7 @@ export function useVanSearch(vans: Vehicle[]): VanSearch {
   const {t} = useTranslation('fleet');
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<VanFilter>('all');
-  const typed = useDeferredValue(search);
-  const found = useMemo(() => findVans(vans, filter, typed), [vans, filter, typed]);
+  const found = useMemo(() => findVans(vans, filter, search), [vans, filter, search]);
   const filters = VAN_FILTERS.map(value => ({
     value,
     label: `${t(`filters.${value}`)} · ${findVans(vans, value).length}`,
