@@ -131,6 +131,8 @@ test('an open app follows permissions, a second company and a deactivation @acce
   await team.addRoute('CX12', {memberId: driver.id});
   const phone = await openPhone(driver);
   await expect(phone.text('CX12')).toBeVisible();
+  const routeIsSaved = async () =>
+    JSON.stringify(await phone.context().storageState({indexedDB: true})).includes('STG.A1');
 
   const panel = await openPanel(team.owner, '/permissions');
   for (const [level, visible] of [
@@ -141,6 +143,7 @@ test('an open app follows permissions, a second company and a deactivation @acce
     await panel.button('Save').click();
     await expect(panel.button('Save')).toBeHidden();
     await expect(phone.text('CX12')).toBeVisible({visible});
+    await expect.poll(routeIsSaved).toBe(visible);
   }
 
   const second = await LocalCompany.create({name: 'Mesa Last Mile', timezone: 'America/Phoenix'});
@@ -167,6 +170,7 @@ test('an open app follows permissions, a second company and a deactivation @acce
   await phone.openTab('Work');
   await expect(phone.text('Mesa Last Mile').last()).toBeVisible();
   await expect(phone.getByText('CX12')).toHaveCount(0);
+  await expect.poll(routeIsSaved).toBe(false);
 
   await panel.text('Deactivated 1').click();
   await panel.button('More for Rita Ruiz').click();

@@ -12,6 +12,8 @@ import {useOnline} from '../useOnline';
 /** Stretched at random, since a whole company's phones may be asking at once. */
 const RETRY_AFTER = 8000;
 
+const companyOf = (cacheKey: string): string => cacheKey.split('/')[1] ?? NO_COMPANY;
+
 /** The server updates a large company's claims slowly, so an open app asks for its own first. */
 export function useFreshClaims(
   {claimed, standing}: SignedIn,
@@ -34,8 +36,11 @@ export function useFreshClaims(
   return !outdated;
 }
 
-/** Drops what was cached for a company that the user has left, and tells them. */
-export function useDepartures(memberships: Membership[] | undefined): void {
+/**
+ * Drops what was cached for a company that the user has left, and tells them. Where their grants
+ * changed, it keeps only what open screens still follow, which the rules judge afresh.
+ */
+export function useLostAccess(memberships: Membership[] | undefined): void {
   const {t} = useTranslation('access');
   const {data} = useServices();
   const {toast} = useFeedback();
@@ -44,7 +49,12 @@ export function useDepartures(memberships: Membership[] | undefined): void {
   useEffect(() => {
     if (!memberships) return;
     const kept = [NO_COMPANY, ...memberships.map(({orgId}) => orgId)];
-    void data.forget(key => !kept.includes(key.split('/')[1] ?? NO_COMPANY));
+    void data.forget(key => !kept.includes(companyOf(key)));
+    for (const {orgId, grants} of memberships) {
+      if (known.current.some(before => before.orgId === orgId && before.grants !== grants)) {
+        void data.forgetUnwatched(key => companyOf(key) === orgId);
+      }
+    }
     const left = known.current.find(({orgId}) => !kept.includes(orgId));
     if (left) toast(t('picker.left', {name: left.orgName}), 'accent');
     known.current = memberships;

@@ -17,7 +17,7 @@ import {NO_COMPANY} from '../../services/data/liveQuery';
 import {useWatched} from '../data/useWatched';
 import {useNow} from '../useNow';
 import {useObserved} from '../useObserved';
-import {useDepartures, useFreshClaims} from './useAccountChanges';
+import {useFreshClaims, useLostAccess} from './useAccountChanges';
 
 /** What stands between a signed-in user and a company's data. */
 export type Entry = {memberships: Membership[] | undefined} & (
@@ -50,7 +50,7 @@ export function useEntry(
   const account = ownAccount.data?.[0];
   const memberships = account?.memberships;
   const claimsAreFresh = useFreshClaims(user, memberships);
-  useDepartures(memberships);
+  useLostAccess(memberships);
 
   const onlyOrgId = memberships?.length === 1 ? memberships[0]?.orgId : undefined;
   useEffect(() => {
