@@ -29,9 +29,11 @@ const AREAS = [
   seedAccess,
 ];
 
-/** A lively company dated from today, and a second one that is just starting. */
-export async function seedSample(mailDomain: string = 'vanward.example'): Promise<Sample> {
-  const sample = await seedWorkWeek(await seedTeam(mailDomain));
+export async function seedAreas(sample: Sample): Promise<Sample> {
   for (const seed of AREAS) await seed(sample);
   return sample;
 }
+
+/** A lively company dated from today, and a second one that is just starting. */
+export const seedSample = (mailDomain: string = 'vanward.example'): Promise<Sample> =>
+  seedTeam(mailDomain).then(seedWorkWeek).then(seedAreas);

@@ -6,6 +6,7 @@ import {test as base, expect, type Fixtures} from '../e2e/support/fixtures';
 import type {Phone} from '../e2e/support/phone';
 import {wordingIn} from '../e2e/support/wording';
 import {putOffDocumentNotice} from './documentNotice';
+import {reach} from './reach';
 import type {Stop} from './stop';
 
 export const test = base.extend<object, {sample: Sample}>({
@@ -41,12 +42,7 @@ export async function walk(
         await expect(page.locator(stop.path ? '#content' : '[role=tablist]').last()).toBeAttached();
       }
 
-      const fromWork = async (label: string) => {
-        await page.openTab(t('tabs.Work'));
-        await page.button(t(label)).click();
-      };
-      await stop.go?.({page, t, sample, fromWork});
-      await expect(page.getByRole('progressbar', {name: t('loading')})).toHaveCount(0);
+      await reach(stop, page, t, sample);
       await page.evaluate(() => document.fonts.ready);
       await inspect(page, stop);
     });
