@@ -36,3 +36,12 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* On a phone a covered screen keeps its size. Collapsed, its list would mount every row at once. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+#root div[style*='display: none'] [style*='visibility: visible'] {
+  visibility: hidden !important;
+}

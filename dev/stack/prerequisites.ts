@@ -24,7 +24,8 @@ export function requireEmulatorTools(): void {
 
 export function findChromium(): string {
   const found =
-    process.env.CHROMIUM_PATH ?? onPath('chromium', 'chromium-browser', 'google-chrome');
+    process.env.CHROMIUM_PATH ??
+    onPath('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
   if (!found) throw new SetupProblem('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return found;
 }
