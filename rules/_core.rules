@@ -163,3 +163,8 @@ match /files/{id} {
     && incoming().updatedAt == request.time
     && mayUpload(resource.data);
 }
+
+match /pulses/{id} {
+  allow read: if resource.data.audience in [resource.data.orgId, myId(resource.data.orgId)]
+    && isMember(resource.data.orgId);
+}

@@ -15,7 +15,7 @@ const orgSchema = companyRecord.extend({
   station: z.object({lat: z.number(), lng: z.number()}).nullable(),
 });
 export type Org = z.infer<typeof orgSchema>;
-export const orgs = defineCollection({name: 'orgs', schema: orgSchema});
+export const orgs = defineCollection({name: 'orgs', pulseBy: 'orgId', schema: orgSchema});
 
 export const memberIdOf = (orgId: string, uid: string): string => `${orgId}_${uid}`;
 

@@ -16,7 +16,11 @@ const announcementSchema = companyRecord.extend({
   sentAt: instant,
 });
 export type Announcement = z.infer<typeof announcementSchema>;
-export const announcements = defineCollection({name: 'announcements', schema: announcementSchema});
+export const announcements = defineCollection({
+  name: 'announcements',
+  pulseBy: 'orgId',
+  schema: announcementSchema,
+});
 
 /** Whom a policy update went to, under its id. It stands apart so that no driver downloads it. */
 const audienceSchema = companyRecord.extend({

@@ -9,6 +9,8 @@ export interface Collection<T> {
   serverTimes?: readonly string[];
   /** Removal leaves a marker, so that `byChange` queries learn of it. */
   tombstones?: boolean;
+  /** The field, never changed, that says whose pulse a write beats: see `pulses.ts`. */
+  pulseBy?: 'orgId' | 'memberId' | 'driverId';
   /** Its owner may write it again. Other owned records are evidence and never change. */
   replaceable?: boolean;
 }

@@ -24,7 +24,11 @@ const documentSchema = companyRecord.extend({
 });
 /** A document at its current version. */
 export type CompanyDocument = z.infer<typeof documentSchema>;
-export const documents = defineCollection({name: 'documents', schema: documentSchema});
+export const documents = defineCollection({
+  name: 'documents',
+  pulseBy: 'orgId',
+  schema: documentSchema,
+});
 
 /** Every version ever published, unchanged, so that a receipt can show what was signed. */
 export const editions = defineCollection({

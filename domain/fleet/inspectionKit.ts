@@ -25,6 +25,7 @@ export type InspectionKit = z.infer<typeof contentsSchema>;
  */
 export const inspectionKits = defineCollection({
   name: 'inspectionKits',
+  pulseBy: 'orgId',
   schema: companyRecord.extend(contentsSchema.shape),
 });
 

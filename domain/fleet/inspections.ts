@@ -47,7 +47,11 @@ export const inspectionSchema = ownedRecord.extend({
 });
 export type Inspection = z.infer<typeof inspectionSchema>;
 export type InspectionFields = Omit<Inspection, keyof OwnedRecord>;
-export const inspections = defineCollection({name: 'inspections', schema: inspectionSchema});
+export const inspections = defineCollection({
+  name: 'inspections',
+  pulseBy: 'memberId',
+  schema: inspectionSchema,
+});
 
 /** A pre-route inspection that found nothing, unless told otherwise. */
 export const newInspection = (

@@ -27,6 +27,7 @@ const fuelStationSchema = companyRecord.extend(detailsSchema.shape);
 export type FuelStation = z.infer<typeof fuelStationSchema>;
 export const fuelStations = defineCollection({
   name: 'fuelStations',
+  pulseBy: 'orgId',
   schema: fuelStationSchema,
   tombstones: true,
 });

@@ -60,7 +60,11 @@ const caseSchema = companyRecord.extend({
   notes: z.array(noteSchema),
 });
 export type IncidentCase = z.infer<typeof caseSchema>;
-export const incidentCases = defineCollection({name: 'incidentCases', schema: caseSchema});
+export const incidentCases = defineCollection({
+  name: 'incidentCases',
+  pulseBy: 'driverId',
+  schema: caseSchema,
+});
 
 export const caseIdOf = (orgId: string, incidentId: string): string => `${orgId}_${incidentId}`;
 

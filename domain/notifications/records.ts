@@ -38,7 +38,11 @@ export interface Notice extends z.infer<typeof contentSchema> {
 
 const notificationSchema = companyRecord.extend({...contentSchema.shape, memberId: id});
 export type Notification = z.infer<typeof notificationSchema>;
-export const notifications = defineCollection({name: 'notifications', schema: notificationSchema});
+export const notifications = defineCollection({
+  name: 'notifications',
+  pulseBy: 'memberId',
+  schema: notificationSchema,
+});
 
 /** How far a member has read their inbox, by the server's clock. Its id is the member's. */
 export const inboxMarks = defineCollection({

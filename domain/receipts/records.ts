@@ -16,7 +16,11 @@ const receiptSchema = ownedRecord.extend({
   acknowledgedAt: instant,
 });
 export type Receipt = z.infer<typeof receiptSchema>;
-export const receipts = defineCollection({name: 'receipts', schema: receiptSchema});
+export const receipts = defineCollection({
+  name: 'receipts',
+  pulseBy: 'memberId',
+  schema: receiptSchema,
+});
 
 /** One receipt per person, subject and version, however many phones send it. */
 export const receiptIdOf = (

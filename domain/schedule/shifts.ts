@@ -29,7 +29,12 @@ const shiftSchema = companyRecord.extend({
   clockedInAt: instant.nullable(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
-export const shifts = defineCollection({name: 'shifts', schema: shiftSchema, tombstones: true});
+export const shifts = defineCollection({
+  name: 'shifts',
+  pulseBy: 'memberId',
+  schema: shiftSchema,
+  tombstones: true,
+});
 
 export const shiftIdOf = (memberId: string, date: string): string => `${memberId}_${date}`;
 

@@ -116,7 +116,11 @@ const coachingNoteSchema = companyRecord.extend({
   acknowledgedAt: instant.nullable(),
 });
 export type CoachingNote = z.infer<typeof coachingNoteSchema>;
-export const coachingNotes = defineCollection({name: 'coachingNotes', schema: coachingNoteSchema});
+export const coachingNotes = defineCollection({
+  name: 'coachingNotes',
+  pulseBy: 'memberId',
+  schema: coachingNoteSchema,
+});
 
 export const EARNED_BADGES = ['topTier', 'streak', 'mostImproved'] as const;
 

@@ -23,6 +23,7 @@ const codeHashSchema = companyRecord.extend({
 export type CodeHash = z.infer<typeof codeHashSchema>;
 export const stationCodeHashes = defineCollection({
   name: 'stationCodeHashes',
+  pulseBy: 'orgId',
   schema: codeHashSchema,
 });
 

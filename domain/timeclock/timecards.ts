@@ -49,7 +49,11 @@ const timecardSchema = companyRecord.extend({
 });
 export type StoredTimecard = z.infer<typeof timecardSchema>;
 export type Timecard = Omit<StoredTimecard, 'orgId' | 'updatedAt'>;
-export const timecards = defineCollection({name: 'timecards', schema: timecardSchema});
+export const timecards = defineCollection({
+  name: 'timecards',
+  pulseBy: 'memberId',
+  schema: timecardSchema,
+});
 
 export const timecardIdOf = (memberId: string, weekStart: string): string =>
   `${memberId}_${weekStart}`;

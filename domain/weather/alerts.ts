@@ -41,7 +41,11 @@ const weatherAlertSchema = companyRecord.extend({
   outlook: outlookSchema.nullable(),
 });
 export type WeatherAlert = z.infer<typeof weatherAlertSchema>;
-export const weatherAlerts = defineCollection({name: 'weatherAlerts', schema: weatherAlertSchema});
+export const weatherAlerts = defineCollection({
+  name: 'weatherAlerts',
+  pulseBy: 'orgId',
+  schema: weatherAlertSchema,
+});
 
 export const forecastIdOf = (orgId: string, date: string): string => `${orgId}_${date}`;
 

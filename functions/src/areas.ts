@@ -13,8 +13,10 @@ import {scoresArea} from './scores';
 import {timeclockArea} from './timeclock';
 import {weatherArea} from './weather';
 import type {ServerArea} from './core/area';
+import {arrivalPulses} from './core/arrivalPulses';
 
 export const areas: ServerArea[] = [
+  arrivalPulses,
   accessArea,
   announcementsArea,
   chatArea,

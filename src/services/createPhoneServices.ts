@@ -30,6 +30,10 @@ export function createPhoneServices(platform: Platform & {files: FileStore}): Ph
           sender.sendAs(liveUid(state));
           localFiles.tidy(state.phase === 'signedIn' ? state.uid : null).catch(report);
         }),
+        outbox.items.subscribe(items => {
+          for (const collection of new Set(items.map(item => item.collection)))
+            services.data.wake(collection);
+        }),
         sender.start(),
         services.start(),
       ];

@@ -4,6 +4,8 @@ import type {Member} from '../../../domain/access/records';
 import {auditEntries, type AuditEntry} from '../../../domain/audit/records';
 import type {Collection} from '../../../domain/core/collection';
 import type {CompanyRecord} from '../../../domain/core/fields';
+import {groupBy} from '../../../domain/core/lists';
+import {pulses} from '../../../domain/core/pulses';
 import type {WordingParams} from '../../../domain/core/refusal';
 import {notifications, type Notice} from '../../../domain/notifications/records';
 import {Reader} from './reader';
@@ -18,6 +20,9 @@ export class Change extends Reader {
   readonly notices: Notice[] = [];
   private readonly writes: ((transaction: Transaction) => void)[] = [];
 
+  private readonly beats = new Map<string, Record<string, FieldValue>>();
+  private readonly edited: {collection: Collection<CompanyRecord>; id: string}[] = [];
+
   newId(): string {
     return `${this.orgId}_${randomUUID()}`;
   }
@@ -29,6 +34,7 @@ export class Change extends Reader {
     const {id, ...fields} = record;
     const ref = this.writable(collection, id);
     this.writes.push(transaction => transaction.set(ref, this.stamped(fields)));
+    this.beat(collection, fields);
   }
 
   update<T extends CompanyRecord>(
@@ -37,11 +43,13 @@ export class Change extends Reader {
     fields: NoInfer<Partial<Unstamped<T>>>,
   ): void {
     const ref = this.writable(collection, id);
+    this.edited.push({collection, id});
     this.writes.push(transaction => transaction.update(ref, this.stamped(fields)));
   }
 
   remove(collection: Collection<CompanyRecord>, id: string): void {
     const ref = this.writable(collection, id);
+    this.edited.push({collection, id});
     this.writes.push(transaction =>
       collection.tombstones
         ? transaction.update(ref, this.stamped({removed: true}))
@@ -75,8 +83,29 @@ export class Change extends Reader {
       this.set(notifications, {...content, id: this.newId(), memberId});
   }
 
-  applyTo(transaction: Transaction): void {
+  /** Tells the phones that follow this record's pulse. Every write does so by itself. */
+  beat({name, pulseBy}: Collection<unknown>, record: object | undefined): void {
+    const audience = pulseBy && Reflect.get({...record, orgId: this.orgId}, pulseBy);
+    if (audience)
+      this.beats.set(audience, {...this.beats.get(audience), [name]: FieldValue.increment(1)});
+  }
+
+  async applyTo(transaction: Transaction): Promise<void> {
+    for (const [collection, edits] of groupBy(this.edited, edit => edit.collection)) {
+      if (!collection.pulseBy) continue;
+      const pathOf = ({id}: {id: string}): string => this.ref(collection, id).path;
+      await this.getAll(
+        collection,
+        edits.filter(edit => !this.seen.has(pathOf(edit))).map(({id}) => id),
+      );
+      for (const edit of edits) this.beat(collection, this.seen.get(pathOf(edit)));
+    }
     for (const write of this.writes) write(transaction);
+    for (const [audience, beats] of this.beats) {
+      transaction.set(this.writable(pulses, audience), this.stamped({audience, beats}), {
+        merge: true,
+      });
+    }
   }
 
   private stamped(fields: object): FirebaseFirestore.DocumentData {
@@ -85,7 +114,7 @@ export class Change extends Reader {
 
   private writable(collection: Collection<unknown>, id: string): DocumentReference {
     const ref = this.ref(collection, id);
-    if (id !== this.orgId && !id.startsWith(`${this.orgId}_`) && !this.checked.has(ref.path)) {
+    if (id !== this.orgId && !id.startsWith(`${this.orgId}_`) && !this.seen.has(ref.path)) {
       throw new Error(`${ref.path} may be another company's: read it first, or use newId().`);
     }
     return ref;

@@ -19,8 +19,8 @@ import {Refusal} from '../../../domain/core/refusal';
 
 /** Reads within one company. Another company's record reads as missing, whoever supplied its id. */
 export class Reader {
-  /** Paths seen to be this company's, or free. */
-  protected readonly checked = new Set<string>();
+  /** What stood at each path that was seen to be this company's, or free. */
+  protected readonly seen = new Map<string, object | undefined>();
 
   constructor(
     protected readonly db: Firestore,
@@ -76,7 +76,7 @@ export class Reader {
     return snapshots.flatMap(snapshot => {
       const stored = snapshot.data();
       if (stored && stored.orgId !== this.orgId) return [];
-      this.checked.add(snapshot.ref.path);
+      this.seen.set(snapshot.ref.path, stored);
       try {
         return parseStored(collection, snapshot.id, stored) ?? [];
       } catch (error) {

@@ -28,7 +28,7 @@ async function commit<Result>(
       .runTransaction(async transaction => {
         const change = new Change(server.db, orgId, transaction);
         const outcome = await work(change, transaction);
-        change.applyTo(transaction);
+        await change.applyTo(transaction);
         return {result: outcome, notices: change.notices};
       })
       .catch(error =>

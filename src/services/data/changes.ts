@@ -1,4 +1,5 @@
 import {describeQuery, type AnyQuery, type StoredRecord} from './liveQuery';
+import type {Beat} from './resting';
 
 /** A write is stamped a moment before it commits, so a slightly older stamp may still appear. */
 const COMMIT_LAG = 5000;
@@ -14,6 +15,7 @@ export interface Mark {
 export interface Result {
   records: StoredRecord[];
   mark?: Mark;
+  beat?: Beat;
 }
 
 export interface Snapshot {

@@ -1,9 +1,11 @@
 /*
  * Keeps React Query filled from Firestore. A query shows its saved result at once, then follows the
  * server through one listener however many screens ask. Only an answer that the server confirmed
- * replaces saved data, so a dead link never reads as "nothing there".
+ * replaces saved data, so a dead link never reads as "nothing there". A query whose pulse says
+ * that nothing has changed rests, with no listener, until it beats.
  */
 import {QueryClient} from '@tanstack/react-query';
+import {pulses} from '../../../domain/core/pulses';
 import {MINUTE} from '../../../domain/core/time';
 import {isDenial} from '../firebase/errors';
 import {applyChanges, changesSince, type Result, type Snapshot} from './changes';
@@ -16,6 +18,7 @@ import {
   type Scope,
   type StoredRecord,
 } from './liveQuery';
+import {audienceOf, beatOf, mayRest, pulsesQuery} from './resting';
 import type {SavedCache} from './savedCache';
 
 /** Going back to a screen within this time costs no reads. */
@@ -31,7 +34,8 @@ interface Watch {
   scope: Scope;
   query: AnyQuery;
   watchers: number;
-  restored: boolean;
+  /** Undefined until the disk has been read. React Query drops its copy when no screen shows it. */
+  entry?: Entry;
   stop?: () => void;
   fetchAhead?: () => void;
   linger?: ReturnType<typeof setTimeout>;
@@ -52,8 +56,7 @@ export class LiveData {
 
   watch(scope: Scope, query: AnyQuery): () => void {
     const key = cacheKeyOf(scope, query);
-    const watch =
-      this.watches.get(key) ?? this.open(key, {scope, query, watchers: 0, restored: false});
+    const watch = this.watches.get(key) ?? this.open(key, {scope, query, watchers: 0});
     watch.watchers += 1;
     clearTimeout(watch.linger);
     if (describeQuery(watch.query) !== describeQuery(query)) {
@@ -61,7 +64,11 @@ export class LiveData {
       this.stopListening(watch);
     }
     this.listen(key, watch);
+    const unwatchPulses = audienceOf(scope, query)
+      ? this.watch(scope, pulsesQuery(scope))
+      : undefined;
     return () => {
+      unwatchPulses?.();
       watch.watchers -= 1;
       if (watch.watchers === 0 && this.watches.get(key) === watch) {
         watch.linger = setTimeout(() => this.close(key, watch), LINGER);
@@ -84,6 +91,13 @@ export class LiveData {
 
   retryFailed(): void {
     for (const [key, watch] of this.watches) this.listen(key, watch);
+  }
+
+  /** For when this phone writes to a collection, which its pulse only reports a while later. */
+  wake(collection: string): void {
+    for (const [key, watch] of this.watches) {
+      if (watch.query.collection.name === collection) this.listen(key, watch, {woken: true});
+    }
   }
 
   /** For when signal returns. */
@@ -109,19 +123,24 @@ export class LiveData {
   }
 
   private entry(key: string): Entry | undefined {
-    return this.queryClient.getQueryData([key]);
+    return this.watches.get(key)?.entry ?? this.queryClient.getQueryData([key]);
   }
 
-  private publish(key: string, entry: Entry): void {
+  private publish(key: string, watch: Watch, entry: Entry): void {
+    watch.entry = entry;
     this.queryClient.setQueryData([key], entry);
+    if (watch.query.collection !== pulses) return;
+    for (const [otherKey, other] of this.watches) {
+      if (other.query.collection.pulseBy && !other.entry?.failure) this.listen(otherKey, other);
+    }
   }
 
   private open(key: string, watch: Watch): Watch {
     this.watches.set(key, watch);
     void Promise.resolve(this.entry(key)?.result ?? this.saved.read(key)).then(result => {
       if (this.watches.get(key) !== watch) return;
-      this.publish(key, {result});
-      watch.restored = true;
+      this.publish(key, watch, {result});
+
       this.listen(key, watch);
     });
     return watch;
@@ -138,21 +157,27 @@ export class LiveData {
     watch.stop = watch.fetchAhead = undefined;
   }
 
-  private listen(key: string, watch: Watch): void {
+  private listen(key: string, watch: Watch, {woken = false} = {}): void {
     const {scope, query} = watch;
-    if (watch.stop || !watch.restored || scope.uid !== this.uid) return;
+    if (watch.stop || !watch.entry || scope.uid !== this.uid) return;
 
     const held = this.entry(key)?.result;
+    const heard = this.entry(cacheKeyOf(scope, pulsesQuery(scope)));
+    const beat = beatOf(scope, query, heard?.failure ? undefined : heard?.result);
+    const awaitsPulses = audienceOf(scope, query) && !heard;
+    if (!woken && (awaitsPulses || mayRest(held?.beat, beat))) return;
+
     const base = held?.mark?.query === describeQuery(query) ? held : {records: []};
 
     const asked = query.byChange ? changesSince(base, query) : query;
     let answers = 0;
     const accept = (snapshot: Snapshot): void => {
       answers += 1;
-      const result = query.byChange
+      const found = query.byChange
         ? applyChanges(base, query, snapshot)
         : {records: snapshot.records};
-      this.publish(key, {result});
+      const result = {...found, beat};
+      this.publish(key, watch, {result});
       this.saved.write(key, result);
     };
     const stop = this.source.listen(scope.orgId, asked, accept, error =>
@@ -175,10 +200,10 @@ export class LiveData {
   private fail(key: string, watch: Watch, error: unknown): void {
     this.stopListening(watch);
     if (isDenial(error)) {
-      this.publish(key, {failure: 'denied'});
+      this.publish(key, watch, {failure: 'denied'});
       void this.saved.remove(saved => saved === key);
     } else {
-      this.publish(key, {result: this.entry(key)?.result, failure: 'error'});
+      this.publish(key, watch, {result: this.entry(key)?.result, failure: 'error'});
       this.report(error);
     }
   }

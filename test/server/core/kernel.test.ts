@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {pulses} from '../../../domain/core/pulses';
+import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {routes} from '../../../domain/dispatch/routes';
 import {notifications} from '../../../domain/notifications/records';
 import {transactOnce} from '../../../functions/src/core/transact';
@@ -35,4 +37,15 @@ test('work that is asked for three times, two of them at once, happens once', as
   const results = [...(await Promise.all([run(), run()])), await run()];
   expect(new Set(results).size).toBe(1);
   expect(await company.read.list({collection: notifications})).toHaveLength(1);
+});
+
+test('every kind of write beats the pulse of the member it is about, and no other', async () => {
+  const {company, driver, colleague, addRoute} = await createTeam();
+  const id = shiftIdOf(driver.id, company.today);
+  await addRoute('CX1', {memberId: driver.id});
+  await company.change(change => change.update(shifts, id, {start: '08:00'}));
+  await company.change(change => change.remove(shifts, id));
+  expect(await company.read.getAll(pulses, [driver.id, colleague.id])).toMatchObject([
+    {audience: driver.id, beats: {shifts: 3}},
+  ]);
 });

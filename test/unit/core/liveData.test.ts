@@ -102,3 +102,40 @@ test('screens share one listener, which ends a while after the last has left', a
   await pass(31_000);
   expect(app.listens[0].stop).toHaveBeenCalledTimes(1);
 });
+
+describe('a query with a pulse', () => {
+  const query = {
+    collection: {name: 'shifts', pulseBy: 'memberId'},
+    where: [['memberId', '==', 'org_rita']],
+  };
+  const pulse = beats => [{id: 'org_rita', updatedAt: 1, beats}];
+  const listenedTo = app => app.listens.map(({asked}) => asked.collection.name).sort();
+  const listenerOf = (app, name) => app.listens.find(({asked}) => asked.collection.name === name);
+
+  beforeEach(async () => {
+    for (let launch = 0; launch < 2; launch += 1) {
+      const app = await openApp(storage, query);
+      listenerOf(app, 'pulses').answer(pulse({shifts: 1}));
+      listenerOf(app, 'shifts').answer([record('a', 1)]);
+      await pass();
+    }
+  });
+
+  test('rests on what was saved until its own collection beats', async () => {
+    const app = await openApp(storage, query);
+    listenerOf(app, 'pulses').answer(pulse({shifts: 1, timecards: 5}));
+    expect([app.shown(), listenedTo(app)]).toEqual([['a'], ['pulses']]);
+    listenerOf(app, 'pulses').answer(pulse({shifts: 2}));
+    expect(listenedTo(app)).toEqual(['pulses', 'shifts']);
+  });
+
+  test.each([
+    ['the pulse fails', app => listenerOf(app, 'pulses').fail({code: 'internal'})],
+    ['this phone writes to it', app => app.data.wake('shifts')],
+    ['a day has passed', app => pass(86_400_000).then(() => app.data.retryFailed())],
+  ])('listens again when %s', async (_cause, happen) => {
+    const app = await openApp(storage, query);
+    await happen(app);
+    expect(listenedTo(app)).toEqual(['pulses', 'shifts']);
+  });
+});

@@ -1,10 +1,23 @@
 import {randomUUID} from 'node:crypto';
+import {pulses} from '../../../../domain/core/pulses';
 import {files} from '../../../../domain/files/records';
 import {receiptIdOf, receipts} from '../../../../domain/receipts/records';
-import {SELF_AND_STAFF, type AccessRows} from '../table';
+import {MEMBERS, SELF_AND_STAFF, type AccessRows} from '../table';
 
 export const coreRows: AccessRows = {
   collections: [
+    {
+      collection: pulses,
+      about: 'of a member',
+      example: ({driver}) => ({id: driver.id, audience: driver.id}),
+      readers: ['self'],
+    },
+    {
+      collection: pulses,
+      about: 'of the company',
+      example: ({company}) => ({id: company.orgId}),
+      readers: MEMBERS,
+    },
     {collection: {name: 'completions'}, example: () => ({id: randomUUID()}), readers: []},
     {
       collection: files,
