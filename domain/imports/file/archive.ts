@@ -14,11 +14,15 @@ type Sink = (xml: string, isLast: boolean) => void;
 function inWholeTags(sink: Sink): Sink {
   let rest = '';
   return (more, isLast) => {
+    // No real tag or text is this long. The part runs on unread, in case its size is the real fault.
+    if (rest.length > MEGABYTE) {
+      if (isLast) throw new Refusal('imports:errors.brokenWorkbook');
+      return;
+    }
     const text = rest + more;
     const tail = text.slice(-USUAL_CELL_LENGTH);
     const cell = tail.search(CELL_START);
     rest = cell < 0 ? text.slice(Math.max(0, text.lastIndexOf('<'))) : tail.slice(cell);
-    if (rest.length > MEGABYTE) throw new Refusal('imports:errors.brokenWorkbook');
     sink(isLast ? text : text.slice(0, text.length - rest.length), isLast);
   };
 }

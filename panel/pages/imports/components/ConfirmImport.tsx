@@ -43,7 +43,13 @@ const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNo
   }, [disabled]);
 
   return (
-    <Stack pos="sticky" bottom={0} py="sm" my={-12} bg="var(--card)" style={{zIndex: 2}}>
+    <Stack
+      pos="sticky"
+      bottom={0}
+      py="sm"
+      mb={-12}
+      bg="var(--card)"
+      style={{zIndex: 2, borderTop: '1px solid var(--divider)'}}>
       {action.error && <Alert color="danger">{action.error}</Alert>}
       <Group justify="flex-end">
         <Stack gap={4} flex="1 1 240px">

@@ -37,7 +37,7 @@ function columnOf<Values>(
     const [earlier, value] = [before && text(before), text(after)];
     const isChanged = before !== null && (earlier || null) !== (value || null);
     return (
-      <div style={{whiteSpace: wraps ? undefined : 'nowrap'}}>
+      <div style={wraps ? {minWidth: 116} : {whiteSpace: 'nowrap'}}>
         {isChanged && earlier && (
           <Text component="del" display="block" fz={12} c="dimmed" td="line-through">
             {earlier}
