@@ -22,10 +22,10 @@ const NOTE = /[\d:] | \d| [a-z]+ [a-z]/;
 
 const hasWords = (cell: string): boolean => /\p{L}/u.test(cell);
 
-/** "Total Rostered" or "Average" is a label only among numbers: a metric or a tier can read so too. */
+/** "Total Deliveries" or "Average" is a label only among numbers: a metric or a tier can read so too. */
 function isTotals(cells: string[]): boolean {
   const [label = '', ...others] = cells.filter(hasWords);
-  if (/^(grand |sub)?totals?:?$/i.test(label)) return true;
+  if (/^(grand |sub)?totals?( rostered| scheduled)?:?$/i.test(label)) return true;
   return others.length === 0 && /^(totals?|sum|average)\b/i.test(label);
 }
 
