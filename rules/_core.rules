@@ -159,7 +159,7 @@ match /files/{id} {
   allow update: if resource.data.ownerUid == request.auth.uid
     && incoming().diff(resource.data).affectedKeys().hasOnly(['remotePath', 'updatedAt'])
     && resource.data.remotePath in [null, incoming().remotePath]
-    && isText(incoming().remotePath, 1000)
+    && incoming().remotePath.matches('([-_a-zA-Z0-9]{1,60}/){0,5}' + id)
     && incoming().updatedAt == request.time
     && mayUpload(resource.data);
 }

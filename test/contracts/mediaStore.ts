@@ -24,6 +24,7 @@ export function mediaStoreContract(createRig: () => Promise<MediaStoreRig>) {
 
   test('the owner and a reader of the record get what was put', async () => {
     const {uuid, path} = await rig.newFileRecord();
+    expect(path).toMatch(new RegExp(`^([-\\w]{1,60}/){0,5}${uuid}$`));
     expect(await put(rig.owner, uuid, 'front of the van')).toBe(path);
     expect([await get(rig.owner, path), await get(rig.reader, path)]).toEqual([
       'front of the van',

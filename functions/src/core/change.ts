@@ -86,7 +86,7 @@ export class Change extends Reader {
   /** Tells the phones that follow this record's pulse. Every write does so by itself. */
   beat({name, pulseBy}: Collection<unknown>, record: object | undefined): void {
     const audience = pulseBy && Reflect.get({...record, orgId: this.orgId}, pulseBy);
-    if (audience)
+    if (audience?.startsWith(this.orgId))
       this.beats.set(audience, {...this.beats.get(audience), [name]: FieldValue.increment(1)});
   }
 

@@ -4,7 +4,7 @@
  * leaves nothing readable.
  */
 export interface MediaStore {
-  /** The UUID names the object, so a retry overwrites. Resolves to the remote path. */
+  /** The UUID names the object, so a retry overwrites. Resolves to its path, `folder/uuid`. */
   put(uuid: string, localUri: string): Promise<string>;
   /** Downloads the file, and resolves to the URI of a temporary local copy. */
   get(path: string): Promise<string>;

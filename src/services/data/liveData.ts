@@ -165,7 +165,7 @@ export class LiveData {
     const heard = this.entry(cacheKeyOf(scope, pulsesQuery(scope)));
     const beat = beatOf(scope, query, heard?.failure ? undefined : heard?.result);
     const awaitsPulses = audienceOf(scope, query) && !heard;
-    if (!woken && (awaitsPulses || mayRest(held?.beat, beat))) return;
+    if (!woken && !watch.entry.failure && (awaitsPulses || mayRest(held?.beat, beat))) return;
 
     const base = held?.mark?.query === describeQuery(query) ? held : {records: []};
 

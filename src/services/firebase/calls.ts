@@ -8,6 +8,9 @@ import type {FirebaseClient} from './client';
 import type {Connection} from './connection';
 import {codeOf} from './errors';
 
+/** Any later, the same input is taken as a new wish. */
+const RETRY_WINDOW = 30 * MINUTE;
+
 export type Call = <Input extends z.ZodType, Output>(
   callable: Callable<Input, Output>,
   input: z.input<Input>,
@@ -19,16 +22,18 @@ function refusalIn(error: unknown): Refusal | undefined {
   return details?.key && new Refusal(details.key, details.params);
 }
 
-export function createCall({functions}: FirebaseClient, connection: Connection): Call {
-  // An action whose reply was lost may have happened. Repeating it next sends the same request id.
-  let unanswered: {action: string; requestId: string} | undefined;
+export function createCall({auth, functions}: FirebaseClient, connection: Connection): Call {
+  // An action whose reply was lost may have happened. Repeating it sends the same request id.
+  const unanswered = new Map<Callable, {action: string; requestId: string; until: number}>();
 
   return async (callable, input, orgId) => {
     if (!connection.online.get() && !(await connection.check()))
       throw new Refusal('common:errors.offline');
-    const action = JSON.stringify([callable.name, orgId, input]);
-    const requestId = unanswered?.action === action ? unanswered.requestId : newUuid();
-    unanswered = undefined;
+    const action = JSON.stringify([auth.currentUser?.uid, orgId, input]);
+    const earlier = unanswered.get(callable);
+    const isRetry = earlier?.action === action && Date.now() < earlier.until;
+    const requestId = isRetry ? earlier.requestId : newUuid();
+    unanswered.delete(callable);
     const envelope: Envelope = {name: callable.name, orgId: orgId ?? null, requestId, input};
     const send = httpsCallable(functions, API_FUNCTION, {
       timeout: callable.slow ? 9 * MINUTE : MINUTE / 2,
@@ -40,7 +45,7 @@ export function createCall({functions}: FirebaseClient, connection: Connection):
     } catch (error) {
       const refusal = refusalIn(error);
       if (refusal) throw refusal;
-      unanswered = {action, requestId};
+      unanswered.set(callable, {action, requestId, until: Date.now() + RETRY_WINDOW});
       if (codeOf(error) === 'deadline-exceeded' || !(await connection.check())) {
         throw new Refusal('common:errors.noAnswer');
       }

@@ -73,7 +73,8 @@ export class Outbox {
     const replaceable = collection.replaceable ?? false;
     await this.load();
     await this.inTurn(async () => {
-      if (!replaceable && this.items.get().some(item => item.path === path)) return;
+      const onItsWay = this.items.get().some(item => item.path === path && !item.refusal);
+      if (onItsWay && !replaceable) return;
       const item: Item = {
         format: OUTBOX_FORMAT,
         id: newUuid(),

@@ -109,3 +109,17 @@ test('an older version that arrives late does not overwrite a newer one', async 
     weekly: {1: 'unavailable'},
   });
 });
+
+test('a file record cannot point at another file', async () => {
+  const [own, other] = await Promise.all([1, 2].map(() => phone.localFiles.keepDrawing('<svg/>')));
+  await phone.localFiles.discard(own);
+  await acknowledge((await team.addRoute('A')).id, [own]);
+  await phone.signIn(team.driver);
+  await settled();
+
+  const {confirmFile} = createFirestoreTransport(phone.firebase.lite);
+  await expect(confirmFile(own.id, `media/${other.id}`)).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+  await expect(confirmFile(own.id, `media/${own.id}`)).resolves.toBeUndefined();
+});

@@ -129,6 +129,14 @@ describe('a query with a pulse', () => {
     expect(listenedTo(app)).toEqual(['pulses', 'shifts']);
   });
 
+  test('does not rest after its listener failed', async () => {
+    const app = await openApp(storage, query);
+    app.data.wake('shifts');
+    listenerOf(app, 'shifts').fail({code: 'internal'});
+    app.data.retryFailed();
+    expect(listenedTo(app)).toEqual(['pulses', 'shifts', 'shifts']);
+  });
+
   test.each([
     ['the pulse fails', app => listenerOf(app, 'pulses').fail({code: 'internal'})],
     ['this phone writes to it', app => app.data.wake('shifts')],

@@ -183,3 +183,13 @@ test('a queue in format 1 is sent whole, and a damaged entry beside it is kept a
   expect(app.outbox.unreadable.get()).toBe(1);
   expect(await storage.getAllKeys()).toEqual(['outbox/two']);
 });
+
+test('evidence made again replaces the version that was refused', async () => {
+  const app = openApp();
+  app.transport.commit.mockRejectedValueOnce({code: 'permission-denied'});
+  for (const version of [1, 2]) {
+    await app.add(notes, {id: 'same', fields: {version}});
+    await pass(0);
+  }
+  expect(app.outbox.items.get()).toMatchObject([{fields: {version: 2}, recordSent: true}]);
+});
