@@ -6,7 +6,8 @@ import {MantineProvider} from '@mantine/core';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {BrowserRouter} from 'react-router';
+import {createBrowserRouter} from 'react-router';
+import {RouterProvider} from 'react-router/dom';
 import {ServicesContext} from '../src/context/ServicesContext';
 import {createI18n} from '../src/i18n/createI18n';
 import {createServices, type Platform} from '../src/services/createServices';
@@ -14,6 +15,9 @@ import FeedbackProvider from './shell/FeedbackProvider';
 import {createPanelTheme, themeVariables} from './shell/theme';
 import {useLanguage} from './shell/usePreferences';
 import SignInGate from './signIn/SignInGate';
+
+// Only a data router can hold a navigation back. The shell matches the pages.
+const router = createBrowserRouter([{path: '*', Component: SignInGate}]);
 
 const Panel = ({platform}: {platform: Platform}): ReactNode => {
   const [services] = useState(() => createServices(platform));
@@ -33,9 +37,7 @@ const Panel = ({platform}: {platform: Platform}): ReactNode => {
             cssVariablesResolver={themeVariables}
             defaultColorScheme="auto">
             <FeedbackProvider>
-              <BrowserRouter>
-                <SignInGate />
-              </BrowserRouter>
+              <RouterProvider router={router} onError={error => services.report(error)} />
             </FeedbackProvider>
           </MantineProvider>
         </I18nextProvider>

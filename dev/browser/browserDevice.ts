@@ -60,6 +60,9 @@ export function createBrowserDevice(): Device {
     crashes: {report: error => window.reportError(error)},
     vibrate: () => void (navigator.userActivation.hasBeenActive && navigator.vibrate?.(10)),
     copyText: text => void navigator.clipboard.writeText(text),
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
     MapView,
     PdfView,
     DatePicker,

@@ -1,8 +1,22 @@
-import {useWindowEvent} from '@mantine/hooks';
+import {useId, useLayoutEffect} from 'react';
+import {requiredContext} from '../../src/context/requiredContext';
 import {useConfirmDiscard} from '../../src/hooks/useConfirmDiscard';
 
-/** Has the browser ask before the tab closes on unsaved input. Returns `discard`, asking first too. */
+const [UnsavedFormsContext, useUnsavedForms] = requiredContext<Set<string>>('UnsavedForms');
+export {UnsavedFormsContext};
+
+/** While `unsaved`, following a link, going back or closing the tab asks first. */
+export function useUnsaved(unsaved: boolean): void {
+  const forms = useUnsavedForms();
+  const id = useId();
+  useLayoutEffect(() => {
+    if (unsaved) forms.add(id);
+    return () => void forms.delete(id);
+  }, [forms, id, unsaved]);
+}
+
+/** `useUnsaved` for a form with its own way out. Returns `discard`, asking first too. */
 export function useDiscardGuard(unsaved: boolean, discard: () => void): () => Promise<void> {
-  useWindowEvent('beforeunload', event => unsaved && event.preventDefault());
+  useUnsaved(unsaved);
   return useConfirmDiscard(unsaved, discard);
 }

@@ -7,7 +7,7 @@ import ErrorBoundary from '../../src/Components/states/ErrorBoundary';
 import {useCompany} from '../../src/context/CompanyContext';
 import {useServices} from '../../src/context/ServicesContext';
 import {useOnline} from '../../src/hooks/useOnline';
-import NotReady from '../components/NotReady';
+import {NotReady} from '../components';
 import mark from '../mark.svg';
 import {pages} from '../pages';
 import AccountMenu from '../signIn/AccountMenu';

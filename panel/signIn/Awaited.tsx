@@ -1,7 +1,7 @@
 import {Alert, Button} from '@mantine/core';
 import type {ReactNode} from 'react';
 import type {Failure} from '../../src/hooks/account/useSecret';
-import NotReady from '../components/NotReady';
+import {NotReady} from '../components';
 
 /** Stands in for a setup key or recovery codes that are on their way, or were refused. */
 const Awaited = ({failure}: {failure: Failure | undefined}): ReactNode =>

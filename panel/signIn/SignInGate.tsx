@@ -8,7 +8,8 @@ import {useShowError} from '../../src/hooks/useAction';
 import {useObserved} from '../../src/hooks/useObserved';
 import {isMailLink, openMailLink} from '../../src/services/account/mail';
 import type {SignedIn} from '../../src/services/account/session';
-import NotReady from '../components/NotReady';
+import {NotReady} from '../components';
+import LeaveGuard from '../shell/LeaveGuard';
 import Shell from '../shell/Shell';
 import {useActiveOrgId} from '../shell/usePreferences';
 import CompanyPicker from './CompanyPicker';
@@ -37,7 +38,9 @@ const CompanyGate = ({user}: {user: SignedIn}): ReactNode => {
       {entry.step === 'open' && (
         <div hidden={prompt !== false}>
           <CompanyContext value={entry.company}>
-            <Shell key={entry.company.org.id} />
+            <LeaveGuard>
+              <Shell key={entry.company.org.id} />
+            </LeaveGuard>
           </CompanyContext>
         </div>
       )}

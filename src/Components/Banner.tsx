@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {tintOf, type Tone} from '../constant/colors';
 import {radius} from '../constant/measures';
 import {useColors} from '../hooks/useColors';
+import {useSpoken} from '../hooks/useSpoken';
 import Icon, {type IconName} from './Icon';
 import Stack from './Stack';
 import Text from './Text';
@@ -27,6 +28,7 @@ interface Props {
 
 const Banner = ({message, detail, tone = 'accent', icon, action}: Props): ReactNode => {
   const colors = useColors();
+  useSpoken(tone === 'danger' ? message : undefined);
   if (!message) return null;
   return (
     <View

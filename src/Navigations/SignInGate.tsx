@@ -2,6 +2,7 @@ import {useCallback, useEffect, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {CompanyContext} from '../context/CompanyContext';
+import {CoveredContext} from '../context/CoveredContext';
 import {usePhoneServices} from '../context/ServicesContext';
 import {useBiometricsExpiry, useSensor, type Sensor} from '../hooks/account/useBiometrics';
 import {useEntry} from '../hooks/account/useEntry';
@@ -58,7 +59,9 @@ const CompanyGate = ({user, sensor, choose}: Props): ReactNode => {
   // The company stays mounted under a prompt, so that signing in again leads back to the same screen.
   return (
     <>
-      <View style={prompt ? styles.hidden : styles.fill}>{screen()}</View>
+      <View style={prompt ? styles.hidden : styles.fill}>
+        <CoveredContext value={Boolean(prompt)}>{screen()}</CoveredContext>
+      </View>
       {prompt && (
         <PromptScreen prompt={prompt} canSwitch={entry.step === 'ask' && entry.canSwitch} />
       )}

@@ -1,5 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {useMemo, useState, type ReactNode} from 'react';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar, useColorScheme} from 'react-native';
 import {Provider as ReduxProvider} from 'react-redux';
@@ -16,9 +16,11 @@ import {DeviceContext, useDevice} from './DeviceContext';
 import {PhoneServicesContext, ServicesContext} from './ServicesContext';
 
 const Preferred = ({children}: {children: ReactNode}): ReactNode => {
-  const language = bestLanguage([usePreference('language'), ...useDevice().languages]);
+  const device = useDevice();
+  const language = bestLanguage([usePreference('language'), ...device.languages]);
   const i18n = useMemo(() => createI18n(language), [language]);
   const appearance = usePreference('appearance');
+  useEffect(() => device.setAppearance(appearance), [device, appearance]);
   const system = useColorScheme();
   const dark = (appearance === 'system' ? system : appearance) === 'dark';
   return (

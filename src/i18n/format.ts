@@ -30,3 +30,7 @@ export const formatDay = (day: string, language: string, style: DayStyle = 'shor
 
 export const formatClockTime = (time: string, language: string): string =>
   format(parseISO(`2000-01-01T${time}`), language === 'es' ? 'h:mm aaaa' : 'h:mm a');
+
+/** "(312) 555-0100". A number from outside North America stays as it is stored. */
+export const formatPhone = (number: string | null): string | null =>
+  number && number.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');

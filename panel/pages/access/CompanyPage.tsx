@@ -10,7 +10,8 @@ import {useCall} from '../../../src/hooks/data/useCall';
 import {useFormat} from '../../../src/hooks/useFormat';
 import {useNow} from '../../../src/hooks/useNow';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
-import {Card, Form, FormText, FormValue, Page} from '../../components';
+import {formatPhone} from '../../../src/i18n/format';
+import {Card, Form, FormText, FormValue, Page, useUnsaved} from '../../components';
 
 const WEEKDAYS = ['0', '1', '2', '3', '4', '5', '6'] as const;
 const US_ZONES = [
@@ -29,6 +30,11 @@ const zoneOptions = (current: string): {value: string; label: string}[] =>
     label: value.replaceAll('_', ' ').split('/').reverse().join(', '),
   }));
 
+const asShown = (details: CompanyDetails): CompanyDetails => ({
+  ...details,
+  dispatchPhone: formatPhone(details.dispatchPhone),
+});
+
 const CompanyPage = (): ReactNode => {
   const {t} = useTranslation(['company', 'common']);
   const {org, can} = useCompany();
@@ -36,8 +42,9 @@ const CompanyPage = (): ReactNode => {
   const call = useCall();
   const format = useFormat();
   const now = useNow();
-  const form = useSchemaForm(companySchema, detailsOf(org));
+  const form = useSchemaForm(companySchema, asShown(detailsOf(org)));
   const {control} = form;
+  useUnsaved(form.formState.isDirty);
   const editable = can('writeAll', 'company');
   const worded = (name: keyof CompanyDetails): {label: string; description: string} => ({
     label: t(`details.${name}`),
@@ -53,7 +60,7 @@ const CompanyPage = (): ReactNode => {
     };
     if (movesDays && !(await confirm(question))) return;
     await call(saveCompany, details);
-    form.reset(details);
+    form.reset(asShown(details));
     toast(t('common:saved'));
   }
 

@@ -18,8 +18,15 @@ import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
 import {useList} from '../../../src/hooks/data/useList';
 import {useAction} from '../../../src/hooks/useAction';
-import {Card, DataTable, Loaded, Page, Status, type Column} from '../../components';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {
+  Card,
+  DataTable,
+  Loaded,
+  Page,
+  Status,
+  useDiscardGuard,
+  type Column,
+} from '../../components';
 
 const ROWS = RESOURCES.map(id => ({id}));
 const DEFAULT_CELLS = ROLES.flatMap(role =>

@@ -10,9 +10,8 @@ import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
 import {useRecord} from '../../../src/hooks/data/useRecord';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
-import {Form, FormText, FormValue} from '../../components';
-import NotReady from '../../components/NotReady';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {formatPhone} from '../../../src/i18n/format';
+import {Form, FormText, FormValue, NotReady, useDiscardGuard} from '../../components';
 import {useInvite} from './useInvite';
 import type {Person} from './usePeople';
 
@@ -45,7 +44,8 @@ const PersonForm = ({
   const call = useCall();
   const invite = useInvite();
   const [invites, setInvites] = useState(true);
-  const form = useSchemaForm(personSchema, {...(person ?? NOBODY), phone});
+  const [seenPhone] = useState(phone);
+  const form = useSchemaForm(personSchema, {...(person ?? NOBODY), phone: formatPhone(phone)});
   const {control} = form;
   const close = useDiscardGuard(form.formState.isDirty, onClose);
 
@@ -66,7 +66,7 @@ const PersonForm = ({
       confirmLabel: t('person.changeRole'),
     };
     if (details.role !== role && !(await confirm(question))) return;
-    const samePhone = details.phone === form.formState.defaultValues?.phone;
+    const samePhone = details.phone === seenPhone;
     await call(savePerson, {
       ...details,
       memberId: id,

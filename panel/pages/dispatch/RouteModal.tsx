@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Route} from '../../../domain/dispatch/routes';
 import {useRouteForm} from '../../../src/hooks/dispatch/useRouteForm';
-import {Form, FormText, FormValue} from '../../components';
+import {Form, FormText, FormValue, useUnsaved} from '../../components';
 
 interface Props {
   date: string;
@@ -16,6 +16,7 @@ const RouteModal = ({date, route, onClose}: Props): ReactNode => {
   const {form, save} = useRouteForm(date, route);
   const {control} = form;
   const untouched = !form.formState.isDirty;
+  useUnsaved(!untouched);
   return (
     <Modal
       opened

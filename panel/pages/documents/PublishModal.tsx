@@ -1,5 +1,6 @@
 import {Alert, Checkbox, FileInput, Modal} from '@mantine/core';
 import type {ReactNode} from 'react';
+import {flushSync} from 'react-dom';
 import {useTranslation} from 'react-i18next';
 import {IoAttach} from 'react-icons/io5';
 import {useNavigate} from 'react-router';
@@ -9,8 +10,7 @@ import type {CompanyDocument} from '../../../domain/documents/records';
 import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
-import {Form, FormText, FormValue} from '../../components';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {Form, FormText, FormValue, useDiscardGuard} from '../../components';
 import {MAX_PDF_MEGABYTES} from './readPdf';
 import {usePdfUpload} from './usePdfUpload';
 
@@ -47,7 +47,8 @@ const PublishModal = ({
       pdf: pdf && (await upload(pdf)),
     });
     toast(t('panel.published'));
-    onClose();
+    // The form must be gone before the page changes, or leaving would ask about its text.
+    flushSync(onClose);
     await navigate(`/documents/${documentId}`, {replace: document !== undefined});
   }
 

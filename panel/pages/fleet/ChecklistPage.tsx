@@ -16,8 +16,7 @@ import {useCall} from '../../../src/hooks/data/useCall';
 import {useInspectionKit} from '../../../src/hooks/fleet/useInspectionKit';
 import {useItemName} from '../../../src/hooks/fleet/useItemName';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
-import {Card, Form, FormValue, Loaded, Page, Status} from '../../components';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {Card, Form, FormValue, Loaded, Page, Status, useDiscardGuard} from '../../components';
 
 const Editor = ({saved}: {saved: ChecklistItem[]}): ReactNode => {
   const {t} = useTranslation(['fleet', 'inspection', 'common']);

@@ -5,8 +5,7 @@ import {saveFuelStation, type FuelStation} from '../../../domain/fuel/stations';
 import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
-import {Form, FormText, FormValue} from '../../components';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {Form, FormText, FormValue, useDiscardGuard} from '../../components';
 
 /** As maps sites copy a place: `41.8339, -87.7204`. */
 const COORDINATE_PAIR = /(-?\d+\.\d+),\s*(-?\d+\.\d+)/;

@@ -7,7 +7,7 @@ import {
   useApprovals,
   type ApprovalView,
 } from '../../../src/hooks/schedule/useApprovals';
-import {Card, Empty, Loaded, Page} from '../../components';
+import {Card, Empty, Loaded, Page, useUnsaved} from '../../components';
 import LeaveTable from './LeaveTable';
 import PendingRequest from './PendingRequest';
 
@@ -19,6 +19,9 @@ const ApprovalsPage = (): ReactNode => {
   const source = useApprovals();
   const [view, setView] = useState<ApprovalView>('pending');
   const [shown, setShown] = useState(CARDS_AT_A_TIME);
+  // Kept here, so that a look at the approved requests loses none.
+  const [notes, setNotes] = useState<Record<string, string>>({});
+  useUnsaved(source.data?.pending.some(({id}) => notes[id]) ?? false);
   return (
     <Page
       title={t('titles.approvals')}
@@ -60,6 +63,8 @@ const ApprovalsPage = (): ReactNode => {
                     key={request.id}
                     request={request}
                     others={approvals.othersDuring(request)}
+                    note={notes[request.id] ?? ''}
+                    onNote={note => setNotes(all => ({...all, [request.id]: note}))}
                   />
                 ))}
               </SimpleGrid>

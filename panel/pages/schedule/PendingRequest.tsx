@@ -1,5 +1,5 @@
 import {Button, Group, Paper, Stack, Text, TextInput, ThemeIcon} from '@mantine/core';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoCalendarOutline, IoPeopleOutline} from 'react-icons/io5';
 import {daysIn, MAX_TIME_OFF_TEXT} from '../../../domain/schedule/timeOff';
@@ -12,13 +12,14 @@ import {Status} from '../../components';
 interface Props {
   request: NamedRequest;
   others: NamedRequest[];
+  note: string;
+  onNote(note: string): void;
 }
 
-const PendingRequest = ({request, others}: Props): ReactNode => {
+const PendingRequest = ({request, others, note, onNote}: Props): ReactNode => {
   const {t} = useTranslation('schedule');
   const days = useSpanFormat().days(request);
-  const {allowed, approve, deny} = useDecisions(request);
-  const [note, setNote] = useState('');
+  const {allowed, approve, deny} = useDecisions(request, () => onNote(''));
   return (
     <Paper role="group" aria-label={`${request.name}, ${days}`} withBorder radius="lg" p="lg">
       <Stack gap="sm" h="100%" style={{overflowWrap: 'anywhere'}}>
@@ -60,7 +61,7 @@ const PendingRequest = ({request, others}: Props): ReactNode => {
               label={t('approvals.note')}
               maxLength={MAX_TIME_OFF_TEXT}
               value={note}
-              onChange={event => setNote(event.target.value)}
+              onChange={event => onNote(event.target.value)}
             />
             <Group gap="sm">
               <Button

@@ -6,6 +6,7 @@ import {USUAL_SHIFT_MINUTES} from '../../../domain/schedule/shifts';
 import type {PlannedPerson} from '../../../domain/schedule/weekPlan';
 import {requiredContext} from '../../../src/context/requiredContext';
 import {useFormat} from '../../../src/hooks/useFormat';
+import {useDiscardGuard} from '../../components';
 import ShiftForm from './ShiftForm';
 
 const FIRST_START = '09:30';
@@ -29,6 +30,7 @@ const ShiftEditor = ({people, children}: Props): ReactNode => {
   const format = useFormat();
   const [chosen, setChosen] = useState<ScheduleDay>();
   const [opened, setOpened] = useState(false);
+  const [edited, setEdited] = useState(false);
   const [lastSaved, setLastSaved] = useState<Plan>();
   const open = useCallback((day: ScheduleDay) => {
     setChosen(day);
@@ -38,12 +40,16 @@ const ShiftEditor = ({people, children}: Props): ReactNode => {
   const person = people.find(({id}) => id === chosen?.memberId);
   const cell = person?.cells.find(({date}) => date === chosen?.date);
   const likely = lastSaved ?? person?.cells.find(({plan}) => plan)?.plan ?? FIRST_PLAN;
+  const shown = opened && cell !== undefined;
+  const close = (): void => setOpened(false);
+  const leave = useDiscardGuard(shown && edited, close);
   return (
     <OpenEditorContext value={open}>
       {children}
       <Modal
-        opened={opened && cell !== undefined}
-        onClose={() => setOpened(false)}
+        opened={shown}
+        onClose={leave}
+        closeOnEscape={!edited}
         closeOnClickOutside={false}
         size={520}
         title={cell && `${person?.member.displayName} · ${format.day(cell.date)}`}>
@@ -54,7 +60,9 @@ const ShiftEditor = ({people, children}: Props): ReactNode => {
             cell={cell}
             initial={cell.plan ?? publishedPlan(cell) ?? likely}
             onSaved={setLastSaved}
-            onClose={() => setOpened(false)}
+            onEdited={setEdited}
+            onCancel={leave}
+            onClose={close}
           />
         )}
       </Modal>

@@ -1,5 +1,5 @@
 import {Alert, Checkbox, Group, Radio, Stack, Text} from '@mantine/core';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {draftShift} from '../../../domain/schedule/callables';
 import {obstacleToPlanning, planSchema, type Plan} from '../../../domain/schedule/drafts';
@@ -16,10 +16,20 @@ interface Props {
   week: PlannedCell[];
   initial: Plan;
   onSaved(plan: Plan): void;
+  onEdited(edited: boolean): void;
+  onCancel(): void;
   onClose(): void;
 }
 
-const ShiftForm = ({cell, week, initial, onSaved, onClose}: Props): ReactNode => {
+const ShiftForm = ({
+  cell,
+  week,
+  initial,
+  onSaved,
+  onEdited,
+  onCancel,
+  onClose,
+}: Props): ReactNode => {
   const {t} = useTranslation('schedule');
   const format = useFormat();
   const call = useCall();
@@ -28,6 +38,8 @@ const ShiftForm = ({cell, week, initial, onSaved, onClose}: Props): ReactNode =>
     memberId: cell.memberId,
     dates: [cell.date],
   });
+  const {isDirty} = form.formState;
+  useEffect(() => onEdited(isDirty), [onEdited, isDirty]);
   const [start, end, dates] = form.watch(['start', 'end', 'dates']);
   const clashes = week.flatMap(each => {
     const clash = dates.includes(each.date) && clashOn(each);
@@ -50,7 +62,7 @@ const ShiftForm = ({cell, week, initial, onSaved, onClose}: Props): ReactNode =>
     <Form
       form={form}
       submitLabel={t('editor.save')}
-      onCancel={onClose}
+      onCancel={onCancel}
       onSubmit={async shift => {
         await call(draftShift, shift);
         onSaved(planSchema.parse(shift));

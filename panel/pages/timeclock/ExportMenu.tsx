@@ -10,7 +10,7 @@ import {
 import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
 import {useAction} from '../../../src/hooks/useAction';
-import {saveCsv} from '../../components/saveCsv';
+import {saveCsv} from '../../components';
 import type {WeekRow} from './useWeekRows';
 
 const ExportMenu = ({weekStart, rows}: {weekStart: string; rows: WeekRow[]}): ReactNode => {

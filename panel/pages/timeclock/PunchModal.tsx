@@ -12,8 +12,7 @@ import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
 import {useMembers} from '../../../src/hooks/data/useDirectory';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
-import {Form, FormText, FormValue} from '../../components';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {Form, FormText, FormValue, useDiscardGuard} from '../../components';
 
 type Draft = z.infer<typeof addPunch.input>;
 

@@ -3,8 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {reasonSchema, reviewNoteSchema} from '../../../domain/timeclock/callables';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
-import {Form, FormText} from '../../components';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {Form, FormText, useDiscardGuard} from '../../components';
 
 interface Props {
   title: string;

@@ -6,7 +6,7 @@ import {useCompany} from '../../../src/context/CompanyContext';
 import {useAlerts} from '../../../src/hooks/weather/useAlerts';
 import {useAlertText} from '../../../src/hooks/weather/useAlertText';
 import {useSafetyAlerts} from '../../../src/hooks/weather/useSafetyAlerts';
-import {Card, Form, FormText, FormValue, Loaded, Page} from '../../components';
+import {Card, Form, FormText, FormValue, Loaded, Page, useUnsaved} from '../../components';
 import MorningCheck from './MorningCheck';
 
 const WeatherPage = (): ReactNode => {
@@ -15,6 +15,7 @@ const WeatherPage = (): ReactNode => {
   const alerts = useAlerts(today);
   const alertText = useAlertText();
   const {form, severities, reach, post, withdraw} = useSafetyAlerts();
+  useUnsaved(form.formState.isDirty);
   const posts = can('writeAll', 'dispatch');
 
   function show(alert: WeatherAlert): ReactNode {

@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {useEffect, useId, type ReactNode} from 'react';
 import {requiredContext} from '../../context/requiredContext';
 import {useObserved} from '../../hooks/useObserved';
 import {Observable} from '../../lib/observable';
@@ -7,16 +7,23 @@ import Toast, {type ToastProps} from './Toast';
 
 const TOAST_MILLIS = {success: 3000, accent: 4000, danger: 6000};
 
+interface Layer {
+  id: string;
+  /** How many overlays it is inside. The app's own layer is at 0. */
+  depth: number;
+}
+
 interface FeedbackState {
   toast: Observable<ToastProps | null>;
   dialog: Observable<DialogProps | null>;
-  depths: Observable<number[]>;
+  /** From the bottom to the top. */
+  layers: Observable<Layer[]>;
 }
 
 export const createFeedbackState = (): FeedbackState => ({
   toast: new Observable<ToastProps | null>(null),
   dialog: new Observable<DialogProps | null>(null),
-  depths: new Observable<number[]>([]),
+  layers: new Observable<Layer[]>([]),
 });
 
 export const [FeedbackStateContext, useFeedbackState] =
@@ -27,12 +34,13 @@ const FeedbackLayer = ({depth}: {depth: number}): ReactNode => {
   const state = useFeedbackState();
   const toast = useObserved(state.toast);
   const dialog = useObserved(state.dialog);
-  const topmost = Math.max(...useObserved(state.depths)) === depth;
+  const id = useId();
+  const topmost = useObserved(state.layers).at(-1)?.id === id;
 
   useEffect(() => {
-    state.depths.set([...state.depths.get(), depth]);
-    return () => state.depths.set(state.depths.get().filter(other => other !== depth));
-  }, [state, depth]);
+    state.layers.set([...state.layers.get(), {id, depth}].sort((a, b) => a.depth - b.depth));
+    return () => state.layers.set(state.layers.get().filter(layer => layer.id !== id));
+  }, [state, id, depth]);
 
   useEffect(() => {
     if (!toast) return undefined;

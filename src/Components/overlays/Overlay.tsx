@@ -1,6 +1,7 @@
 import {createContext, use, type ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {CoveredContext} from '../../context/CoveredContext';
 import FeedbackLayer from './FeedbackLayer';
 
 const DepthContext = createContext(0);
@@ -15,6 +16,7 @@ interface Props {
 /** Covers the app while mounted. iOS shows no two side by side, so a second goes inside the first. */
 const Overlay = ({label, children, onClose}: Props): ReactNode => {
   const depth = use(DepthContext) + 1;
+  if (use(CoveredContext)) return null;
   return (
     <Modal
       transparent

@@ -1,6 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
 import {matchesSearch} from '../../../domain/core/text';
+import {useAction} from '../../hooks/useAction';
+import {useColors} from '../../hooks/useColors';
 import type {Choice} from '../forms/Chips';
 import SearchField from '../forms/SearchField';
 import Group from '../Group';
@@ -14,15 +17,28 @@ const SEARCH_FROM = 9;
 /** Past this, typing is quicker than scrolling, and the sheet opens at once at any size. */
 const MAX_SHOWN = 25;
 
+interface Props<Value extends string> extends Choice<Value> {
+  /** The sheet stays until this settles, since iOS drops a dialog that opens as a sheet closes. */
+  onChange(value: Value): void | Promise<void>;
+  onClose(): void;
+}
+
 const PickerSheet = <Value extends string>({
   label,
   options,
   value,
   onChange,
   onClose,
-}: Choice<Value> & {onClose(): void}): ReactNode => {
+}: Props<Value>): ReactNode => {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
+  const colors = useColors();
+  const [tapped, setTapped] = useState<Value>();
+  const choose = useAction(async (chosen: Value) => {
+    setTapped(chosen);
+    await onChange(chosen);
+    onClose();
+  });
   const matches = search
     ? options.filter(option => matchesSearch(`${option.label} ${option.detail ?? ''}`, search))
     : options;
@@ -41,16 +57,15 @@ const PickerSheet = <Value extends string>({
               title={option.label}
               subtitle={option.detail}
               trailing={
-                option.value === value ? (
+                choose.busy && option.value === tapped ? (
+                  <ActivityIndicator aria-hidden color={colors.accent} />
+                ) : option.value === value ? (
                   <Icon name="radio-button-on" color="accent" />
                 ) : (
                   <Icon name="radio-button-off" color="outline" />
                 )
               }
-              onPress={() => {
-                onClose();
-                onChange(option.value);
-              }}
+              onPress={() => choose.run(option.value)}
             />
           ))}
         </Group>

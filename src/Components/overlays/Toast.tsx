@@ -1,9 +1,10 @@
-import {useEffect, type ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, radius, shadow} from '../../constant/measures';
 import type {ToastTone} from '../../context/FeedbackContext';
 import {useColors} from '../../hooks/useColors';
+import {useSpoken} from '../../hooks/useSpoken';
 import {TONE_ICONS} from '../Banner';
 import Icon from '../Icon';
 import Stack from '../Stack';
@@ -17,7 +18,7 @@ export interface ToastProps {
 const Toast = ({message, tone}: ToastProps): ReactNode => {
   const colors = useColors();
   const {top} = useSafeAreaInsets();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useSpoken(message);
   return (
     <View style={[styles.anchor, {top: top + 10}]}>
       <Stack

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useColors} from '../../hooks/useColors';
 import {useOnline} from '../../hooks/useOnline';
+import {useSpoken} from '../../hooks/useSpoken';
 import Stack from '../Stack';
 import Text from '../Text';
 import Icon from '../Icon';
@@ -10,13 +11,14 @@ import Icon from '../Icon';
 const OfflineBar = (): ReactNode => {
   const {t} = useTranslation();
   const colors = useColors();
-  if (useOnline()) return null;
+  const online = useOnline();
+  useSpoken(online ? undefined : t('offline'));
+  if (online) return null;
   return (
     <Stack
       row
       justify="center"
       role="status"
-      aria-live="polite"
       style={[styles.bar, {backgroundColor: colors.dangerFill}]}>
       <Icon name="cloud-offline-outline" size={16} color="onFill" />
       <Text variant="label" color="onFill" style={styles.whole}>

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asksAcknowledgement} from '../../../domain/announcements/records';
-import {Loaded, Screen} from '../../Components';
-import Acknowledge from '../../Components/receipts/Acknowledge';
+import {Acknowledge, Loaded, Screen} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import type {ScreenProps} from '../../Navigations/area';
 import Article from './components/Article';

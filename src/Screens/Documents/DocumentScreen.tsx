@@ -1,8 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CompanyDocument} from '../../../domain/documents/records';
-import {Banner, Button, Loaded, Screen} from '../../Components';
-import Acknowledge from '../../Components/receipts/Acknowledge';
+import {Acknowledge, Banner, Button, Loaded, Screen} from '../../Components';
 import {useDocument} from '../../hooks/documents/useDocuments';
 import type {ScreenProps} from '../../Navigations/area';
 import {useNavigate} from '../../Navigations/useNavigate';

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isAsked} from '../../../domain/incidents/records';
 import {
+  Acknowledge,
   Banner,
   Card,
   Denied,
@@ -12,7 +13,6 @@ import {
   Stack,
   Text,
 } from '../../Components';
-import Acknowledge from '../../Components/receipts/Acknowledge';
 import {useCompany} from '../../context/CompanyContext';
 import {useFormat} from '../../hooks/useFormat';
 import type {ScreenProps} from '../../Navigations/area';

@@ -3,12 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {members} from '../../../domain/access/records';
 import {inspections} from '../../../domain/fleet/inspections';
-import {Loaded, Photo, Screen, Section} from '../../Components';
-import InspectionCard from '../../Components/van/InspectionCard';
-import PinRow from '../../Components/van/PinRow';
-import SidePhoto from '../../Components/van/SidePhoto';
-import VanDiagram from '../../Components/van/VanDiagram';
-import {numbered} from '../../Components/van/vanShapes';
+import {
+  InspectionCard,
+  Loaded,
+  numbered,
+  Photo,
+  PinRow,
+  Screen,
+  Section,
+  SidePhoto,
+  VanDiagram,
+} from '../../Components';
 import {useRecord} from '../../hooks/data/useRecord';
 import {useMyInspections, type OwnInspection} from '../../hooks/fleet/useMyInspections';
 import {useVan} from '../../hooks/fleet/useVan';

@@ -1,8 +1,17 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {inspections, PHASES} from '../../../domain/fleet/inspections';
-import {Button, Card, Denied, EmptyState, List, Loaded, Screen, Section} from '../../Components';
-import InspectionCard from '../../Components/van/InspectionCard';
+import {
+  Button,
+  Card,
+  Denied,
+  EmptyState,
+  InspectionCard,
+  List,
+  Loaded,
+  Screen,
+  Section,
+} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {usePagedList} from '../../hooks/data/usePagedList';
 import {useVan} from '../../hooks/fleet/useVan';

@@ -1,7 +1,7 @@
 import NativePicker from '@react-native-community/datetimepicker';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {useState, type ReactNode} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {Button, Sheet} from '../../Components';
@@ -25,6 +25,15 @@ const DatePicker = ({
     parseISO(mode === 'date' ? `${value}T12:00` : `2000-01-01T${value}`),
   );
   const pick = (date: Date): void => onPick(format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
+
+  // Android's dialog goes back to its starting value whenever it is handed a new callback.
+  const latest = useRef({pick, onCancel});
+  useLayoutEffect(() => {
+    latest.current = {pick, onCancel};
+  });
+  const onValueChange = useCallback((_event: unknown, date: Date) => latest.current.pick(date), []);
+  const onDismiss = useCallback(() => latest.current.onCancel(), []);
+
   const common = {
     mode,
     value: shown,
@@ -33,9 +42,7 @@ const DatePicker = ({
   };
 
   if (Platform.OS === 'android')
-    return (
-      <NativePicker {...common} onValueChange={(_event, date) => pick(date)} onDismiss={onCancel} />
-    );
+    return <NativePicker {...common} onValueChange={onValueChange} onDismiss={onDismiss} />;
   return (
     <Sheet title={label} onClose={onCancel} holdsInput>
       <NativePicker

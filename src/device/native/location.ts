@@ -11,7 +11,8 @@ function position(options: {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     authorizationLevel: 'whenInUse',
-    locationProvider: 'auto',
+    // Android's own provider gets no fix when only approximate location is allowed.
+    locationProvider: 'playServices',
   });
   const fix = new Promise<Position>((resolve, reject) =>
     Geolocation.getCurrentPosition(

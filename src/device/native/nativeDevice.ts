@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {getReactNativePersistence} from 'firebase/auth';
-import {Platform} from 'react-native';
+import {Appearance, Platform} from 'react-native';
 import {getLocales} from 'react-native-localize';
 import type {Backend} from '../../services/firebase/client';
 import type {Device} from '../ports';
@@ -32,6 +32,8 @@ export const createNativeDevice = ({backend, ...parts}: EntryParts): Device => (
   secrets: keychain,
   camera: {Viewfinder, Scanner},
   copyText: text => Clipboard.setString(text),
+  setAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
   biometrics,
   files,
   links,

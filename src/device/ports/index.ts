@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {Preferences} from '../../redux/preferencesSlice';
 import type {Platform} from '../../services/createServices';
 import type {Biometrics} from './biometrics';
 import type {Camera} from './camera';
@@ -28,6 +29,8 @@ export interface Device extends Platform {
   push?: PushGateway;
   vibrate(haptic: Haptic): void;
   copyText(text: string): void;
+  /** For what the system draws: the keyboard, pickers, maps and the share sheet. */
+  setAppearance(appearance: Preferences['appearance']): void;
   /** The map and the PDF fill their parent. */
   MapView: ComponentType<MapProps>;
   PdfView: ComponentType<PdfProps>;

@@ -14,13 +14,14 @@ interface Decisions {
   deny: UserAction<[note: string]>;
 }
 
-export function useDecisions(request: NamedRequest): Decisions {
+export function useDecisions(request: NamedRequest, onDecided?: () => void): Decisions {
   const {t} = useTranslation('schedule');
   const {me, can} = useCompany();
   const {toast} = useFeedback();
   const call = useCall();
   const decide = (decision: Decision) => async (note: string) => {
     await call(decideTimeOff, {id: request.id, decision, note});
+    onDecided?.();
     toast(t(`approvals.done.${decision}`, {name: request.name}));
   };
   return {

@@ -7,8 +7,7 @@ import {STATUS_TONES} from '../../../../src/Components/van/statusTones';
 import {useFeedback} from '../../../../src/context/FeedbackContext';
 import {useCall} from '../../../../src/hooks/data/useCall';
 import {useStatusForm} from '../../../../src/hooks/fleet/useStatusForm';
-import {Form, FormText, FormValue} from '../../../components';
-import {useDiscardGuard} from '../../../components/useDiscardGuard';
+import {Form, FormText, FormValue, useDiscardGuard} from '../../../components';
 
 const StatusDialog = ({van, onClose}: {van: Vehicle; onClose(): void}): ReactNode => {
   const {t} = useTranslation(['fleet', 'common']);

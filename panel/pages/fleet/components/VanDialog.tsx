@@ -7,8 +7,7 @@ import {useFeedback} from '../../../../src/context/FeedbackContext';
 import {useCall} from '../../../../src/hooks/data/useCall';
 import {useVehicles} from '../../../../src/hooks/data/useDirectory';
 import {useSchemaForm} from '../../../../src/hooks/useSchemaForm';
-import {Form, FormText, FormValue} from '../../../components';
-import {useDiscardGuard} from '../../../components/useDiscardGuard';
+import {Form, FormText, FormValue, useDiscardGuard} from '../../../components';
 
 /** Adds a van, or edits the one given. */
 const VanDialog = ({van, onClose}: {van?: Vehicle; onClose(): void}): ReactNode => {

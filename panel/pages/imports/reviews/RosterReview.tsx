@@ -12,6 +12,7 @@ import {partsByPerson} from '../../../../domain/imports/rowLists';
 import {useCompany} from '../../../../src/context/CompanyContext';
 import {useCall} from '../../../../src/hooks/data/useCall';
 import {useList} from '../../../../src/hooks/data/useList';
+import {formatPhone} from '../../../../src/i18n/format';
 import {combine} from '../../../../src/lib/loadable';
 import {Loaded} from '../../../components';
 import ConfirmImport from '../components/ConfirmImport';
@@ -39,7 +40,7 @@ const RosterReview = ({reading: {rows, problems}}: ReviewProps<RosterRow>): Reac
     {title: t('fields.name'), text: row => row.name, wraps: true},
     {title: t('fields.transporterId'), text: row => row.transporterId},
     {title: t('fields.email'), text: row => row.email},
-    {title: t('fields.phone'), text: row => row.phone},
+    {title: t('fields.phone'), text: row => formatPhone(row.phone)},
     {title: t('fields.qualifications'), text: row => row.qualifications?.join(', '), wraps: true},
     {title: t('fields.status'), text: row => t(row.active ? 'roster.active' : 'roster.inactive')},
   ];

@@ -3,8 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CoachingDraft} from '../../../../domain/scores/callables';
 import {useComposer, useRecipients} from '../../../../src/hooks/scores/useCoaching';
-import {Form, FormText, FormValue} from '../../../components';
-import {useDiscardGuard} from '../../../components/useDiscardGuard';
+import {Form, FormText, FormValue, useDiscardGuard} from '../../../components';
 
 const OPTIONS_SHOWN = 50;
 

@@ -6,7 +6,7 @@ import type {Goal} from '../../../../domain/scores/metrics';
 import {DIRECTIONS} from '../../../../domain/scores/records';
 import {useCall} from '../../../../src/hooks/data/useCall';
 import {useSchemaForm} from '../../../../src/hooks/useSchemaForm';
-import {Form, FormValue} from '../../../components';
+import {Form, FormValue, useUnsaved} from '../../../components';
 
 const TargetForm = ({goal, onClose}: {goal: Goal; onClose(): void}): ReactNode => {
   const {t} = useTranslation('scores');
@@ -17,6 +17,7 @@ const TargetForm = ({goal, onClose}: {goal: Goal; onClose(): void}): ReactNode =
     better: goal.better ?? undefined,
     target: current,
   });
+  useUnsaved(form.formState.isDirty);
   return (
     <Modal opened title={goal.label} onClose={onClose}>
       <Form

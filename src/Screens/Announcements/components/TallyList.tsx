@@ -2,8 +2,18 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {remindOfPolicy} from '../../../../domain/announcements/callables';
 import {missingFrom, type Tally} from '../../../../domain/announcements/records';
-import {Button, Card, Group, List, Loaded, Ring, Segmented, Stack, Text} from '../../../Components';
-import AnswerRow from '../../../Components/receipts/AnswerRow';
+import {
+  AnswerRow,
+  Button,
+  Card,
+  Group,
+  List,
+  Loaded,
+  Ring,
+  Segmented,
+  Stack,
+  Text,
+} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useFeedback} from '../../../context/FeedbackContext';
 import {useCall} from '../../../hooks/data/useCall';

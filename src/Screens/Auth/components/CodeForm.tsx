@@ -13,6 +13,7 @@ import {radius} from '../../../constant/measures';
 import {useCodeEntry} from '../../../hooks/account/useCodeEntry';
 import {useColors} from '../../../hooks/useColors';
 import {useHaptics} from '../../../hooks/useHaptics';
+import {useSpoken} from '../../../hooks/useSpoken';
 
 const SHAKE = [10, -10, 10, -10, 0];
 
@@ -31,6 +32,7 @@ const CodeForm = ({onCode, autoFocus}: Props): ReactNode => {
   const offset = useSharedValue(0);
   const shaking = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
 
+  useSpoken(error);
   useEffect(() => {
     if (!error) return;
     vibrate('error');

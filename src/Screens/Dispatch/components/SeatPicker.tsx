@@ -10,7 +10,7 @@ interface Props {
   day: Day;
   route: Route;
   seat: Seat;
-  onChoose(route: Route, seat: Seat, id: string | null): void;
+  onChoose(route: Route, seat: Seat, id: string | null): Promise<void>;
   onClose(): void;
 }
 

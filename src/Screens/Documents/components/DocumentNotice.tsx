@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Group, Sheet, Stack, Text} from '../../../Components';
+import {Button, Group, Sheet, Stack, Text, useOverlayTurn} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useSignOut} from '../../../hooks/account/useSignOut';
 import {useNavigate} from '../../../Navigations/useNavigate';
@@ -19,7 +19,8 @@ const DocumentNotice = (): ReactNode => {
   const [justOpened, putOff] = useJustOpened();
   const waiting = useMyDocuments().data?.waiting ?? [];
   const [first, second] = waiting;
-  if (!justOpened || !first) return null;
+  const shown = useOverlayTurn(justOpened && first !== undefined);
+  if (!shown || !first) return null;
 
   const count = waiting.length;
   return (

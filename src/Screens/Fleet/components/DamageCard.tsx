@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Damage} from '../../../../domain/fleet/damage';
-import {Card, Icon, Stack, Text} from '../../../Components';
-import VanDrawing from '../../../Components/van/VanDrawing';
+import {Card, Icon, Stack, Text, VanDrawing} from '../../../Components';
 import FindingTrail from './FindingTrail';
 
 const DamageCard = ({damage, onPress}: {damage: Damage; onPress?(): void}): ReactNode => {

@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {DamageTrace} from '../../../../domain/fleet/callables';
-import {Avatar, Group, Photo, Row, Section, Stack, Text} from '../../../Components';
-import SidePhoto from '../../../Components/van/SidePhoto';
+import {Avatar, Group, Photo, Row, Section, SidePhoto, Stack, Text} from '../../../Components';
 import {useFindingText} from '../../../hooks/fleet/useFindingText';
 import {useFormat} from '../../../hooks/useFormat';
 

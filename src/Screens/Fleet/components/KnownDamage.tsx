@@ -1,10 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Vehicle} from '../../../../domain/fleet/vehicles';
-import {Section, Stack} from '../../../Components';
-import PinRow from '../../../Components/van/PinRow';
-import VanDiagram from '../../../Components/van/VanDiagram';
-import {numbered} from '../../../Components/van/vanShapes';
+import {numbered, PinRow, Section, Stack, VanDiagram} from '../../../Components';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNavigate} from '../../../Navigations/useNavigate';
 

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {closeDefect, repairDamage, repairInputSchema} from '../../../../domain/fleet/callables';
-import {FormText} from '../../../Components';
-import FormSheet from '../../../Components/overlays/FormSheet';
+import {FormSheet, FormText} from '../../../Components';
 import {useCall} from '../../../hooks/data/useCall';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 

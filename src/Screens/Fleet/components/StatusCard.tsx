@@ -1,9 +1,17 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasCriticalDefect, type Vehicle} from '../../../../domain/fleet/vehicles';
-import {Banner, Button, Card, Divider, Pill, Stack, Text} from '../../../Components';
-import {STATUS_TONES} from '../../../Components/van/statusTones';
-import VanDrawing from '../../../Components/van/VanDrawing';
+import {
+  Banner,
+  Button,
+  Card,
+  Divider,
+  Pill,
+  Stack,
+  STATUS_TONES,
+  Text,
+  VanDrawing,
+} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useFormat} from '../../../hooks/useFormat';
 import StatusSheet from './StatusSheet';

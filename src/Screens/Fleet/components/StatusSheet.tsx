@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {changeVanStatus} from '../../../../domain/fleet/callables';
 import type {Vehicle} from '../../../../domain/fleet/vehicles';
-import {Banner, Chips, FormText, FormValue} from '../../../Components';
-import FormSheet from '../../../Components/overlays/FormSheet';
+import {Banner, Chips, FormSheet, FormText, FormValue} from '../../../Components';
 import {useCall} from '../../../hooks/data/useCall';
 import {useStatusForm} from '../../../hooks/fleet/useStatusForm';
 

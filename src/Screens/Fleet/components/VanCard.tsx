@@ -1,9 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasCriticalDefect, type Vehicle} from '../../../../domain/fleet/vehicles';
-import {Card, Pill, Stack, Text} from '../../../Components';
-import {STATUS_TONES} from '../../../Components/van/statusTones';
-import VanDrawing from '../../../Components/van/VanDrawing';
+import {Card, Pill, Stack, STATUS_TONES, Text, VanDrawing} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useNavigate} from '../../../Navigations/useNavigate';
 

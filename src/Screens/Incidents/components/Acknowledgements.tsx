@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IncidentCase} from '../../../../domain/incidents/records';
 import {rollCall} from '../../../../domain/receipts/rollCall';
-import {Group, Loaded, Section, Text} from '../../../Components';
-import AnswerRow from '../../../Components/receipts/AnswerRow';
+import {AnswerRow, Group, Loaded, Section, Text} from '../../../Components';
 import {useReceiptsFor} from '../../../hooks/data/useReceiptsFor';
 import {useReceipts} from '../../../hooks/outbox/useReceipts';
 

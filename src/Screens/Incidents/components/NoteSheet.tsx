@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {addIncidentNote, setIncidentStatus} from '../../../../domain/incidents/callables';
 import type {IncidentStatus} from '../../../../domain/incidents/records';
-import {FormText} from '../../../Components';
-import FormSheet from '../../../Components/overlays/FormSheet';
+import {FormSheet, FormText} from '../../../Components';
 import {useCall} from '../../../hooks/data/useCall';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 

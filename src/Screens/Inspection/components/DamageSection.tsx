@@ -2,10 +2,16 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {markAt} from '../../../../domain/fleet/inspectionDraft';
 import {MAX_DAMAGE_MARKS, type DamageMark, type Spot} from '../../../../domain/fleet/inspections';
-import {Button, Icon, Section, Stack, Text} from '../../../Components';
-import PinRow from '../../../Components/van/PinRow';
-import VanDiagram from '../../../Components/van/VanDiagram';
-import {numbered} from '../../../Components/van/vanShapes';
+import {
+  Button,
+  Icon,
+  numbered,
+  PinRow,
+  Section,
+  Stack,
+  Text,
+  VanDiagram,
+} from '../../../Components';
 import {useFeedback} from '../../../context/FeedbackContext';
 import type {KnownVan} from '../../../hooks/fleet/useVan';
 import {useFormat} from '../../../hooks/useFormat';

@@ -13,9 +13,9 @@ import {
   Stack,
   Text,
   TextField,
+  VanCanvas,
+  type Pin,
 } from '../../../Components';
-import VanCanvas from '../../../Components/van/VanCanvas';
-import type {Pin} from '../../../Components/van/vanShapes';
 import {useFeedback} from '../../../context/FeedbackContext';
 
 const KINDS = ['scratch', 'dent', 'crack', 'missing'] as const;

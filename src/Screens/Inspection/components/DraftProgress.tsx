@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {InspectionDraft} from '../../../../domain/fleet/inspectionDraft';
 import {isCriticalFailure, SIDES, sidesWithoutPhoto} from '../../../../domain/fleet/inspections';
 import {ProgressBar, Text} from '../../../Components';
+import {useSpoken} from '../../../hooks/useSpoken';
 
 /** How far the inspection has come, or what stands between it and dispatch. */
 const DraftProgress = ({
@@ -19,6 +20,7 @@ const DraftProgress = ({
   const warning = draft.items.some(isCriticalFailure)
     ? t('submit.now')
     : showGaps && checked < total && t('submit.unchecked', {count: total - checked});
+  useSpoken(warning || undefined);
   return (
     <>
       <ProgressBar share={(checked + taken) / (total + SIDES.length)} />

@@ -7,8 +7,16 @@ import {
   type Phase,
   type Side,
 } from '../../../../domain/fleet/inspections';
-import {Button, CameraDenied, Icon, IconButton, Photo, Section, Touch} from '../../../Components';
-import VanDrawing from '../../../Components/van/VanDrawing';
+import {
+  Button,
+  CameraDenied,
+  Icon,
+  IconButton,
+  Photo,
+  Section,
+  Touch,
+  VanDrawing,
+} from '../../../Components';
 import {radius} from '../../../constant/measures';
 import {useColors} from '../../../hooks/useColors';
 import type {InspectionEditor} from '../hooks/useInspectionEditor';

@@ -4,6 +4,7 @@ import {isCriticalFailure, type InspectionFields} from '../../../../domain/fleet
 import {Button, Card, IconTile, ProgressBar, Screen, Stack, Text} from '../../../Components';
 import {useOutboxItems} from '../../../hooks/outbox/useOutbox';
 import {useOnline} from '../../../hooks/useOnline';
+import {useSpoken} from '../../../hooks/useSpoken';
 import {useNavigate} from '../../../Navigations/useNavigate';
 import {isFailed, isSynced, type Item} from '../../../services/outbox/item';
 import {useCallDispatch} from '../hooks/useCallDispatch';
@@ -29,6 +30,8 @@ const Submitted = ({inspection}: {inspection: InspectionFields & {id: string}}):
   const delivery = deliveryOf(item, useOnline());
   const unsafe = inspection.items.some(isCriticalFailure);
   const files = item?.files ?? [];
+  const outcome = t(unsafe ? 'stop.title' : 'submitted.title');
+  useSpoken(outcome);
   return (
     <Screen
       title={t(`phases.${inspection.phase}`)}
@@ -51,7 +54,7 @@ const Submitted = ({inspection}: {inspection: InspectionFields & {id: string}}):
             square
           />
           <Text variant="title" role="heading" aria-level={2} center>
-            {t(unsafe ? 'stop.title' : 'submitted.title')}
+            {outcome}
           </Text>
           <Text color="secondary" center>
             {t(unsafe ? 'stop.criticalDefect' : `submitted.${inspection.phase}`)}

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Stack, Text} from '../../../Components';
-import VanDrawing from '../../../Components/van/VanDrawing';
+import {Stack, Text, VanDrawing} from '../../../Components';
 import type {KnownVan} from '../../../hooks/fleet/useVan';
 
 const VanHeading = ({overline, van}: {overline: string; van: KnownVan | null}): ReactNode => {

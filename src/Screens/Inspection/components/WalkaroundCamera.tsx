@@ -2,8 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SIDES, type Side} from '../../../../domain/fleet/inspections';
-import {Icon, PhotoCamera, Stack, Text, Touch} from '../../../Components';
-import VanDrawing from '../../../Components/van/VanDrawing';
+import {Icon, PhotoCamera, Stack, Text, Touch, VanDrawing} from '../../../Components';
 import {radius} from '../../../constant/measures';
 import {useColors} from '../../../hooks/useColors';
 

@@ -1,6 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {PickerSheet, Row, type IconName} from '../../../Components';
-import type {Choice} from '../../../Components/forms/Chips';
+import {PickerSheet, Row, type Choice, type IconName} from '../../../Components';
 
 const ChoiceRow = <Value extends string>({
   icon,

@@ -4,6 +4,7 @@ import type {Entry} from '../../../../domain/timeclock/timecards';
 import {Button, Card, Icon, Stack, Text} from '../../../Components';
 import {useFormat} from '../../../hooks/useFormat';
 import {useHaptics} from '../../../hooks/useHaptics';
+import {useSpoken} from '../../../hooks/useSpoken';
 
 interface Props {
   entry: Entry;
@@ -18,6 +19,10 @@ const PunchResult = ({entry: {type, at, verdict}, confirmed, onForgot}: Props): 
   const vibrate = useHaptics();
   const stands = verdict === 'accepted' || verdict === 'duplicate';
   const tone = stands ? 'success' : 'danger';
+  const outcome = stands
+    ? t('result.recorded', {punch: t(`types.${type}`), time: format.time(at)})
+    : t(`verdicts.${verdict}`);
+  useSpoken(outcome);
   useEffect(() => void vibrate(stands ? 'success' : 'error'), [vibrate, stands]);
 
   return (
@@ -26,9 +31,7 @@ const PunchResult = ({entry: {type, at, verdict}, confirmed, onForgot}: Props): 
         <Icon name={stands ? 'checkmark-circle' : 'close-circle'} size={40} color={tone} />
         <Stack grow gap={2}>
           <Text variant="section" color={tone}>
-            {stands
-              ? t('result.recorded', {punch: t(`types.${type}`), time: format.time(at)})
-              : t(`verdicts.${verdict}`)}
+            {outcome}
           </Text>
           <Text variant="secondary" color="text">
             {stands ? t(confirmed ? 'result.sent' : 'result.saved') : t(`result.advice.${verdict}`)}
