@@ -2,6 +2,7 @@ match /punches/{id} {
   function isWellFormed(punch) {
     return isInstant(punch.at)
       && punch.offline is bool
+      && (!('phoneSentAt' in punch) || isInstant(punch.phoneSentAt))
       && (punch.type in ['in', 'out']
         ? isText(punch.qrValue, 200)
         : punch.type in ['mealStart', 'mealEnd', 'forgotOut'] && punch.qrValue == null);
@@ -10,7 +11,8 @@ match /punches/{id} {
   // A punch holds the station's code, so everyone else reads the timecard.
   allow read: if resource.data.memberId == myId(resource.data.orgId)
     && readsOwn(resource.data.orgId, TIME_CLOCK());
-  allow create: if isOwnedWith(['type', 'at', 'qrValue', 'offline'])
+  allow create: if isOwnedWith(['type', 'at', 'qrValue', 'offline']
+      .concat('phoneSentAt' in incoming() ? ['phoneSentAt'] : []))
     && isUuid(id)
     && isWellFormed(incoming())
     && (writesOwn(incoming().orgId, TIME_CLOCK())

@@ -29,6 +29,9 @@ export const routes = defineCollection({name: 'routes', schema: routeSchema, tom
 export const routeIdOf = (orgId: string, date: string, code: string): string =>
   `${orgId}_${date}_${encodeURIComponent(code.toUpperCase())}`;
 
+/** What a receipt names, so that it counts only for the route as the driver saw it. */
+export const versionOf = ({updatedAt}: Route): number => Math.floor(updatedAt);
+
 export const newRoute = (
   route: Pick<Route, 'orgId' | 'date' | 'code'> & Partial<Route>,
 ): Omit<Route, 'updatedAt'> => ({

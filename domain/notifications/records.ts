@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {WordingKey} from '../../src/i18n/resources';
+import type {Need} from '../access/permissions';
 import {defineCollection} from '../core/collection';
 import {companyRecord, id, instant, ownedRecord} from '../core/fields';
 import type {WordingParams} from '../core/refusal';
@@ -34,6 +35,8 @@ export interface Notice extends z.infer<typeof contentSchema> {
   to: readonly string[];
   /** For what has an unread count of its own, as chat does. */
   pushOnly?: boolean;
+  /** With `pushOnly`: what a recipient's account must allow when the push is sent. */
+  needs?: Need;
 }
 
 const notificationSchema = companyRecord.extend({...contentSchema.shape, memberId: id});

@@ -38,9 +38,11 @@ export const shifts = defineCollection({
 
 export const shiftIdOf = (memberId: string, date: string): string => `${memberId}_${date}`;
 
+export type NewShift = Omit<Shift, 'orgId' | 'updatedAt'>;
+
 export const newShift = (
   shift: Pick<Shift, 'memberId' | 'date' | 'start'> & Partial<Shift>,
-): Omit<Shift, 'orgId' | 'updatedAt'> => ({
+): NewShift => ({
   id: shiftIdOf(shift.memberId, shift.date),
   end: addMinutes(shift.start, USUAL_SHIFT_MINUTES),
   kind: 'route',

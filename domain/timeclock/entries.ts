@@ -26,10 +26,12 @@ export const newEntry = (
 export const unverifiedEntryOf = ({id, type, at, updatedAt}: Punch, timezone: string): Entry =>
   newEntry({id, type, at, arrivedAt: updatedAt}, timezone);
 
-function hasSuspectClock({type, at, updatedAt, offline}: Punch, code: CodeLife | null): boolean {
+function hasSuspectClock(punch: Punch, code: CodeLife | null): boolean {
+  const {type, at, updatedAt, offline, phoneSentAt} = punch;
   const delay = updatedAt - at;
   if (delay < -CLOCK_TOLERANCE) return true;
   if (type === 'forgotOut') return false;
+  if (Math.abs(updatedAt - (phoneSentAt ?? updatedAt)) > CLOCK_TOLERANCE) return true;
   const predatesCode = code !== null && at < code.validFrom - CLOCK_TOLERANCE;
   return predatesCode || delay > (offline ? LONGEST_OFFLINE : CLOCK_TOLERANCE);
 }

@@ -13,6 +13,8 @@ const punchSchema = ownedRecord.extend({
   qrValue: z.string().nullable(),
   /** The phone had no connection, which explains an arrival long after `at`. */
   offline: z.boolean(),
+  /** The phone's time as it sent the punch. Null while it waits in the outbox. */
+  phoneSentAt: instant.nullish(),
 });
 export type Punch = z.infer<typeof punchSchema>;
 export const punches = defineCollection({name: 'punches', schema: punchSchema});

@@ -1,10 +1,12 @@
 import {Refusal} from '../../../domain/core/refusal';
 import {assignDriver} from '../../../domain/dispatch/callables';
 import {absenceOf} from '../../../domain/dispatch/personDay';
+import {shiftChangesFor} from '../../../domain/dispatch/routeShift';
 import {handle} from '../core/handlers';
+import {saveShifts} from '../schedule/saveShifts';
 import {routeAsSeen, swapPartner} from './booking';
-import {coverShift, ensureRouteShift, giveRoute} from './handOver';
-import {clockInOn, personOn} from './lookups';
+import {coverShift, giveRoute} from './handOver';
+import {personOn} from './lookups';
 import {tellDriver} from './tell';
 
 export const assignDriverHandler = handle(assignDriver, async call => {
@@ -35,7 +37,10 @@ export const assignDriverHandler = handle(assignDriver, async call => {
   if (outgoing?.shift?.status === 'called_out' && outgoing.routes.length === 1) {
     return coverShift(call, {shift: outgoing.shift, routes: [route]}, incoming);
   }
-  ensureRouteShift(change, incoming, route, await clockInOn(change, call.org, date, incoming.id));
+  await saveShifts(call, [
+    ...shiftChangesFor(incoming, route, partner),
+    ...(partner && trading ? shiftChangesFor(trading, partner, route) : []),
+  ]);
   await (partner && trading
     ? tellDriver(call, trading.id, 'dispatch:notices.routeGiven', {code: partner.code, date})
     : tellDriver(call, route.memberId, 'dispatch:notices.routeTaken', {code, date}));

@@ -7,6 +7,7 @@ import {absenceOf, type PersonDay} from '../../../domain/dispatch/personDay';
 import {obstacleToCovering} from '../../../domain/dispatch/replacement';
 import {shifts, type Shift} from '../../../domain/schedule/shifts';
 import {handle} from '../core/handlers';
+import {saveShifts} from '../schedule/saveShifts';
 import {coverShift, giveRoute} from './handOver';
 import {personOn} from './lookups';
 import {tellDispatch, tellDriver, type DispatchCall} from './tell';
@@ -104,7 +105,7 @@ export const undoCallOutHandler = handle(undoCallOut, async call => {
     }
     await releaseCover(call, shift, replacedById);
   }
-  change.update(shifts, shift.id, {status: 'scheduled', replacedById: null});
+  await saveShifts(call, [{...shift, status: 'scheduled', replacedById: null}]);
   if (await change.get(callOuts, shift.id)) change.remove(callOuts, shift.id);
   change.audit(actor, 'dispatch:audit.callOutUndone', {name, date});
   await tellDriver(call, shift.memberId, 'dispatch:notices.backOn', {date});

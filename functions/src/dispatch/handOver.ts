@@ -5,23 +5,8 @@ import {byHand} from '../../../domain/dispatch/routeDetails';
 import {routes, type Route} from '../../../domain/dispatch/routes';
 import {newShift, shifts} from '../../../domain/schedule/shifts';
 import type {Change} from '../core/change';
-import {clockInOn} from './lookups';
+import {saveShifts} from '../schedule/saveShifts';
 import {tellDriver, type DispatchCall} from './tell';
-
-const START_OF_UNTIMED_ROUTE = '09:00';
-
-export function ensureRouteShift(
-  change: Change,
-  person: PersonDay,
-  route: Pick<Route, 'date' | 'standUpTime'>,
-  clockedInAt: number | null = null,
-): void {
-  const own = workingShiftOf(person);
-  const start = route.standUpTime ?? START_OF_UNTIMED_ROUTE;
-  if (!own)
-    change.set(shifts, newShift({memberId: person.id, date: route.date, start, clockedInAt}));
-  else if (own.kind !== 'route') change.update(shifts, own.id, {kind: 'route'});
-}
 
 export function giveRoute(change: Change, route: Route, memberId: string | null): void {
   change.update(routes, route.id, {
@@ -37,13 +22,13 @@ export async function coverShift(
   {shift, routes: moved}: Vacancy,
   cover: PersonDay,
 ): Promise<void> {
-  const {change, org} = call;
+  const {change} = call;
   const {date, start, end} = shift;
   const own = workingShiftOf(cover);
-  const clockedInAt = own?.clockedInAt ?? (await clockInOn(change, org, date, cover.id));
+  const clockedInAt = own?.clockedInAt ?? null;
   const kind = moved.length > 0 ? 'route' : shift.kind;
   change.update(shifts, shift.id, {status: 'replaced', replacedById: cover.id});
-  change.set(shifts, newShift({memberId: cover.id, date, start, end, kind, clockedInAt}));
+  await saveShifts(call, [newShift({memberId: cover.id, date, start, end, kind, clockedInAt})]);
   if (await change.get(callOuts, shift.id)) {
     change.update(callOuts, shift.id, {
       movedRouteIds: moved.map(route => route.id),

@@ -1,13 +1,11 @@
-import {members, type Org} from '../../../domain/access/records';
+import {members} from '../../../domain/access/records';
 import {Refusal} from '../../../domain/core/refusal';
-import {weekStartOf} from '../../../domain/core/time';
 import type {Seat} from '../../../domain/dispatch/booking';
 import {peopleOn, type PersonDay} from '../../../domain/dispatch/personDay';
 import {routes, type Route} from '../../../domain/dispatch/routes';
 import {availability} from '../../../domain/schedule/availability';
 import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {timeOffRequests} from '../../../domain/schedule/timeOff';
-import {timecardIdOf, timecards} from '../../../domain/timeclock/timecards';
 import type {Reader} from '../core/reader';
 
 export const routesBooking = (
@@ -54,18 +52,4 @@ export async function personOn(read: Reader, date: string, memberId: string): Pr
   });
   if (!person) throw new Refusal('common:errors.notFound');
   return person;
-}
-
-/** Someone who is called in often scans at the door before dispatch has given them a shift. */
-export async function clockInOn(
-  read: Reader,
-  org: Org,
-  date: string,
-  memberId: string,
-): Promise<number | null> {
-  const card = await read.get(timecards, timecardIdOf(memberId, weekStartOf(date, org.weekStart)));
-  const punches = card?.entries.filter(
-    entry => entry.date === date && entry.verdict === 'accepted',
-  );
-  return punches?.find(entry => entry.type === 'in')?.at ?? null;
 }

@@ -1,8 +1,12 @@
 import {Refusal} from '../../../domain/core/refusal';
 import {addRoute, editRoute, removeRoute} from '../../../domain/dispatch/callables';
+import {workingShiftOf} from '../../../domain/dispatch/personDay';
 import {byHand, changedFields, withStandUp} from '../../../domain/dispatch/routeDetails';
 import {newRoute, routes} from '../../../domain/dispatch/routes';
+import {shiftChangesFor} from '../../../domain/dispatch/routeShift';
 import {handle} from '../core/handlers';
+import {saveShifts} from '../schedule/saveShifts';
+import {personOn} from './lookups';
 import {tellDriver} from './tell';
 
 /** A change to one of these sends the driver somewhere else, or at another time. */
@@ -28,6 +32,11 @@ export const editRouteHandler = handle(editRoute, async call => {
   const {code, date} = route;
   const moved = WHERE_AND_WHEN.some(field => field in changes);
   change.update(routes, route.id, {...byHand(route, changes), ...(moved && {seenById: null})});
+  if (route.memberId && changes.standUpTime) {
+    const driver = await personOn(change, date, route.memberId);
+    if (workingShiftOf(driver))
+      await saveShifts(call, shiftChangesFor(driver, {...route, ...changes}, route));
+  }
   change.audit(actor, 'dispatch:audit.routeEdited', {code, date});
   if (moved) await tellDriver(call, route.memberId, 'dispatch:notices.routeChanged', {code, date});
 });

@@ -1,29 +1,33 @@
 import {isDeepStrictEqual} from 'node:util';
+import {indexById} from '../../../domain/core/lists';
 import {routes} from '../../../domain/dispatch/routes';
+import {shiftChangesFor} from '../../../domain/dispatch/routeShift';
 import {importedValues} from '../../../domain/imports/importedValues';
 import {differIn, isWritten, tallyOf} from '../../../domain/imports/plan';
 import {importRoutes, planRoutes, type RouteEntry} from '../../../domain/imports/routes/routesPlan';
-import {newShift, shifts} from '../../../domain/schedule/shifts';
+import {shifts, type NewShift} from '../../../domain/schedule/shifts';
 import {standingTimeOffQuery} from '../../../domain/schedule/timeOff';
-import type {Change} from '../core/change';
 import {handle} from '../core/handlers';
-import {ensureRouteShift} from '../dispatch/handOver';
 import {tellDriver, type DispatchCall} from '../dispatch/tell';
+import {saveShifts} from '../schedule/saveShifts';
 import {findPeople} from './people';
 import {rememberImported} from './remember';
 
 const WHERE_AND_WHEN = ['stagingLocation', 'standUpTime', 'departureTime'] as const;
 
-/** A shift that is just as its route made it follows the route to another wave. */
-function keepShiftInStep(change: Change, {before, after, driver}: RouteEntry): void {
-  if (!driver) return;
-  ensureRouteShift(change, driver, after);
-  const [from, to] = [before?.standUpTime, after.standUpTime];
-  if (!driver.shift || !from || !to || from === to) return;
-  const day = {memberId: driver.id, date: after.date};
-  const untouched = newShift({...day, start: from});
-  if (differIn(untouched, driver.shift, ['start', 'end', 'status', 'clockedInAt'])) return;
-  change.set(shifts, newShift({...day, start: to}));
+function shiftChangesOf(entries: readonly RouteEntry[]): NewShift[] {
+  const planned = indexById(entries.map(entry => entry.after));
+  return entries.flatMap(({before, after, driver}) => {
+    if (!driver) return [];
+    const givenUp = driver.routes.find(
+      route => (planned.get(route.id) ?? route).memberId !== driver.id,
+    );
+    return shiftChangesFor(
+      driver,
+      after,
+      before?.memberId === driver.id ? before : (givenUp ?? before),
+    );
+  });
 }
 
 async function saveRoute(call: DispatchCall, {before, after}: RouteEntry): Promise<void> {
@@ -61,8 +65,8 @@ export const importRoutesHandler = handle(importRoutes, async call => {
   const standing = entries.filter(({outcome}) => outcome !== 'skipped');
   for (const entry of standing) {
     if (!isDeepStrictEqual(entry.before, entry.after)) await saveRoute(call, entry);
-    if (isWritten(entry)) keepShiftInStep(change, entry);
   }
+  await saveShifts(call, shiftChangesOf(standing.filter(isWritten)));
   const said = standing.map(({id}) => ({id, date, values: {}}));
   rememberImported(change, 'routes', imported, said);
   const tally = tallyOf(entries);

@@ -10,10 +10,14 @@ import {phonesOf, type RegisteredPhone} from './pushDirectory';
 const USERS_PER_LOOKUP = 100;
 const VALUES_PER_FILTER = 30;
 
+export type Audience = Map<string, (RegisteredPhone & {grants: string | undefined})[]>;
+
+const grantsOf = (user: UserRecord | undefined, orgId: string): string | undefined =>
+  (user?.customClaims as Claims | undefined)?.orgs?.[orgId];
+
 /** A push shows company data, so it goes only to a session that could still open the company. */
 function isAdmitted(phone: RegisteredPhone, user: UserRecord | undefined, orgId: string): boolean {
-  const grants = (user?.customClaims as Claims | undefined)?.orgs?.[orgId];
-  const role = ROLES[Number(grants?.[0])];
+  const role = ROLES[Number(grantsOf(user, orgId)?.[0])];
   if (!user || !role || user.disabled) return false;
   if (phone.signedInAt < Date.parse(user.tokensValidAfterTime ?? '')) return false;
   const factors = user.multiFactor?.enrolledFactors ?? [];
@@ -49,7 +53,7 @@ export async function audienceOf(
   orgId: string,
   topic: Topic,
   memberIds: readonly string[],
-): Promise<Map<string, RegisteredPhone[]>> {
+): Promise<Audience> {
   const read = new Reader(server.db, orgId);
   const phones = await phonesOf(read, memberIds);
   const uids = [...new Set(phones.map(phone => phone.uid))];
@@ -58,7 +62,9 @@ export async function audienceOf(
     uidsMuting(read, topic, uids),
   ]);
   return groupBy(
-    phones.filter(phone => !muting.has(phone.uid) && isAdmitted(phone, users.get(phone.uid), orgId)),
+    phones
+      .filter(phone => !muting.has(phone.uid) && isAdmitted(phone, users.get(phone.uid), orgId))
+      .map(phone => ({...phone, grants: grantsOf(users.get(phone.uid), orgId)})),
     phone => memberIdOf(orgId, phone.uid),
   );
 }

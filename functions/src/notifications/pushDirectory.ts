@@ -50,6 +50,13 @@ export async function phonesOf(
     .filter(phone => wanted.has(memberIdOf(read.orgId, phone.uid)));
 }
 
+/** The member ids of all who have a phone listed. It may hold leavers, whom `audienceOf` drops. */
+export async function peopleWithPhones(read: Reader): Promise<string[]> {
+  const pageIds = Array.from({length: PAGES_PER_COMPANY}, (_, page) => `${read.orgId}_${page}`);
+  const phones = (await read.getAll(pushDirectory, pageIds)).flatMap(page => page.phones);
+  return [...new Set(phones.map(phone => memberIdOf(read.orgId, phone.uid)))];
+}
+
 /** Takes a token off every page that has it, then lists it for its new holder, if it has one. */
 export async function relistToken(
   {db, now}: Server,

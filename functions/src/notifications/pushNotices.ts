@@ -1,11 +1,12 @@
 import type {i18n as I18n} from 'i18next';
+import {allows} from '../../../domain/access/permissions';
 import {chunksOf, groupBy} from '../../../domain/core/lists';
 import {toPushData} from '../../../domain/notifications/pushData';
 import type {Notice} from '../../../domain/notifications/records';
 import {createI18n, word} from '../../../src/i18n/createI18n';
 import type {Server} from '../core/server';
-import {audienceOf} from './audience';
-import {relistToken, type RegisteredPhone} from './pushDirectory';
+import {audienceOf, type Audience} from './audience';
+import {relistToken} from './pushDirectory';
 import {MAX_PUSHES_PER_SEND, type Push} from './pushSender';
 
 // Both platforms drop a push of over 4 KB.
@@ -18,14 +19,14 @@ function clip(text: string, max: number): string {
 }
 
 function pushesFor(
-  {to, kind, params, target}: Notice,
+  {to, needs, kind, params, target}: Notice,
   orgId: string,
-  audience: Map<string, RegisteredPhone[]>,
+  audience: Audience,
   i18n: I18n,
 ): Push[] {
-  const phones = to.flatMap(
-    memberId => audience.get(memberId)?.map(phone => ({...phone, memberId})) ?? [],
-  );
+  const phones = to
+    .flatMap(memberId => audience.get(memberId)?.map(phone => ({...phone, memberId})) ?? [])
+    .filter(phone => !needs || allows(phone.grants, needs));
   return [...groupBy(phones, phone => phone.language)].flatMap(([language, readers]) => {
     const title = clip(word(i18n, `${kind}.title`, params, language), MAX_TITLE);
     const body = clip(word(i18n, `${kind}.body`, params, language), MAX_BODY);

@@ -3,6 +3,7 @@ import {routes, type Route} from '../../../domain/dispatch/routes';
 import {datedWithin} from '../../../domain/schedule/drafts';
 import type {DaySpan} from '../../../domain/schedule/timeOff';
 import type {Change} from '../core/change';
+import {listForEveryone} from './peopleSteps';
 
 export const crewOf = ({memberId, helperIds}: Route): string[] =>
   memberId ? [memberId, ...helperIds] : helperIds;
@@ -11,11 +12,15 @@ export const crewOf = ({memberId, helperIds}: Route): string[] =>
 export async function routesOf(change: Change, people: string[], span: DaySpan): Promise<Route[]> {
   const dated = datedWithin(span);
   const found = await Promise.all([
-    change.list({collection: routes, where: [['memberId', 'in', people], ...dated]}),
-    change.list({
-      collection: routes,
-      where: [['helperIds', 'array-contains-any', people], ...dated],
-    }),
+    listForEveryone(people, some =>
+      change.list({collection: routes, where: [['memberId', 'in', some], ...dated]}),
+    ),
+    listForEveryone(people, some =>
+      change.list({
+        collection: routes,
+        where: [['helperIds', 'array-contains-any', some], ...dated],
+      }),
+    ),
   ]);
   return [...indexById(found.flat()).values()];
 }

@@ -10,11 +10,9 @@ import {
 import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {timeOffRequests} from '../../../domain/schedule/timeOff';
 import type {Reader} from '../core/reader';
+import {listForEveryone, PEOPLE_PER_STEP} from './peopleSteps';
 
 type Dated = Pick<ScheduleDay, 'memberId' | 'date'>;
-
-/** As many ids as one `in` filter takes. */
-const PEOPLE_PER_STEP = 30;
 
 /** Splits work into transactions, keeping each person's days together. */
 export const stepsByPerson = <T extends Dated>(days: readonly T[]): T[][] =>
@@ -27,17 +25,15 @@ export async function readDays(read: Reader, wanted: readonly Dated[]): Promise<
   const memberIds = [...new Set(wanted.map(day => day.memberId))];
   const dates = wanted.map(day => day.date).sort();
   const span = {start: dates[0] ?? '', end: dates.at(-1) ?? ''};
-  const forEveryone = async <T>(list: (people: string[]) => Promise<T[]>): Promise<T[]> =>
-    (await Promise.all(chunksOf(memberIds, PEOPLE_PER_STEP).map(list))).flat();
 
   const [people, own, drafts, covered, timeOff] = await Promise.all([
     read.getAll(members, memberIds),
     read.getAll(shifts, ids),
     read.getAll(shiftDrafts, ids),
-    forEveryone(some =>
+    listForEveryone(memberIds, some =>
       read.list({collection: shifts, where: [['replacedById', 'in', some], ...datedWithin(span)]}),
     ),
-    forEveryone(some =>
+    listForEveryone(memberIds, some =>
       read.list({
         collection: timeOffRequests,
         where: [

@@ -8,24 +8,26 @@ import {
   type ShiftDraft,
   type SkippedDay,
 } from '../../../domain/schedule/drafts';
-import {newShift, shiftIdOf, shifts} from '../../../domain/schedule/shifts';
-import type {Change} from '../core/change';
+import {newShift, shiftIdOf, shifts, type NewShift} from '../../../domain/schedule/shifts';
 import {handleInSteps} from '../core/handlers';
 import {transact, transactOnce} from '../core/transact';
 import {crewOf, routesOf, takeOffRoute} from './crews';
 import {readDays, stepsByPerson} from './personDays';
+import {saveShifts, type ShiftContext} from './saveShifts';
 
 /** Each draft is read again and used up here, so a retry or a second publisher repeats nothing. */
 async function publishStep(
-  change: Change,
+  context: ShiftContext,
   listed: readonly ShiftDraft[],
   weekStart: string,
 ): Promise<Publication> {
+  const {change} = context;
   const people = [...new Set(listed.map(draft => draft.memberId))];
   const [dayOf, theirRoutes] = await Promise.all([
     readDays(change, listed),
     routesOf(change, people, weekFrom(weekStart)),
   ]);
+  const planned: NewShift[] = [];
   const leaving = new Set<string>();
   const affected: string[] = [];
   const skipped: SkippedDay[] = [];
@@ -43,12 +45,13 @@ async function publishStep(
       skipped.push({memberId, date, obstacle});
       continue;
     }
-    if (draft.plan) change.set(shifts, newShift({memberId, date, ...draft.plan}));
+    if (draft.plan) planned.push(newShift({memberId, date, ...draft.plan}));
     else if (day.shift) change.remove(shifts, id);
     if (freed.length > 0) leaving.add(id);
     affected.push(memberId);
   }
 
+  await saveShifts(context, planned);
   for (const route of theirRoutes) {
     const gone = crewOf(route).filter(memberId => leaving.has(shiftIdOf(memberId, route.date)));
     takeOffRoute(change, route, gone);
@@ -65,11 +68,13 @@ async function publishStep(
 
 export const publishWeekHandler = handleInSteps(
   publishWeek,
-  async ({server, read, org, actor, requestKey, input: {weekStart}}) => {
+  async ({server, read, org, today, actor, requestKey, input: {weekStart}}) => {
     const where = datedWithin(weekFrom(weekStart));
     const total: Publication = {published: 0, notified: 0, skipped: []};
     for (const step of stepsByPerson(await read.list({collection: shiftDrafts, where}))) {
-      const part = await transact(server, org.id, change => publishStep(change, step, weekStart));
+      const part = await transact(server, org.id, change =>
+        publishStep({change, org, today}, step, weekStart),
+      );
       total.published += part.published;
       total.notified += part.notified;
       total.skipped.push(...part.skipped);

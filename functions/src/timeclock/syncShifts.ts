@@ -1,9 +1,8 @@
-import {addDays, daysFrom, HOUR} from '../../../domain/core/time';
-import {isWorking, shiftIdOf, shifts, shiftSpan, type Shift} from '../../../domain/schedule/shifts';
+import {addDays, daysFrom} from '../../../domain/core/time';
+import {isWorking, shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import type {Stint} from '../../../domain/timeclock/hours';
 import type {Change} from '../core/change';
-
-const EARLIEST_ARRIVAL = 2 * HOUR;
+import {shiftOfStint} from './shiftOfStint';
 
 const keyOf = (stint: Stint): string => `${stint.in.id}/${stint.out?.id}`;
 
@@ -11,13 +10,6 @@ function lacking(stints: Stint[], from: Stint[]): Stint[] {
   const held = new Set(from.map(keyOf));
   return stints.filter(stint => !held.has(keyOf(stint)));
 }
-
-/** Near midnight, a clock-in may be for the shift of the day before or after. */
-const shiftOf = ({in: {at, date}}: Stint, nearby: Shift[], timezone: string): Shift | undefined =>
-  nearby.findLast(shift => {
-    const {from, to} = shiftSpan(shift, timezone);
-    return from - EARLIEST_ARRIVAL <= at && at < to;
-  }) ?? nearby.find(shift => shift.date === date);
 
 /** Marks scheduled shifts as clocked in and completed, and takes that back after a correction. */
 export async function syncShifts(
@@ -33,9 +25,9 @@ export async function syncShifts(
     shifts,
     dates.map(date => shiftIdOf(memberId, date)),
   );
-  for (const shift of new Set(changed.map(stint => shiftOf(stint, nearby, timezone)))) {
+  for (const shift of new Set(changed.map(stint => shiftOfStint(stint, nearby, timezone)))) {
     if (!shift || !isWorking(shift)) continue;
-    const worked = after.filter(stint => shiftOf(stint, nearby, timezone) === shift);
+    const worked = after.filter(stint => shiftOfStint(stint, nearby, timezone) === shift);
     change.update(shifts, shift.id, {
       clockedInAt: worked[0]?.in.at ?? null,
       status: worked.at(-1)?.out ? 'completed' : 'scheduled',

@@ -4,9 +4,17 @@ import {parseStored} from '../../../domain/core/collection';
 import {chunksOf} from '../../../domain/core/lists';
 import {clockTimeAt, dayAt} from '../../../domain/core/time';
 import type {Notice} from '../../../domain/notifications/records';
-import {forecastIdOf, rankOf, weatherAlerts, type Outlook} from '../../../domain/weather/alerts';
+import type {Shift} from '../../../domain/schedule/shifts';
+import {
+  forecastIdOf,
+  rankOf,
+  weatherAlerts,
+  type Outlook,
+  type Severity,
+} from '../../../domain/weather/alerts';
 import {
   hazardsOf,
+  hoursOf,
   MORNING_CHECK,
   outlookOf,
   severityOf,
@@ -16,6 +24,7 @@ import {Reader} from '../core/reader';
 import type {Server} from '../core/server';
 import {transact} from '../core/transact';
 import {shiftsAhead} from './shiftsAhead';
+import {weatherChecks, type WeatherCheck} from './weatherChecks';
 
 const COMPANIES_AT_ONCE = 25;
 
@@ -31,11 +40,45 @@ function headlineOf({advisories, extremes}: Outlook): Pick<Notice, 'kind' | 'par
   };
 }
 
-/** From the morning on, gets one whole forecast for a company's day. It may run any number of times. */
-export async function checkCompany(
+const isNewsTo = (memberId: string, severity: Severity, told: WeatherCheck['told']): boolean =>
+  rankOf(severity) > rankOf(told[memberId] ?? 'info');
+
+const lastChangeOf = (shifts: readonly Shift[]): number =>
+  Math.max(...shifts.map(shift => shift.updatedAt));
+
+/** Whether a whole forecast covers the date's hours and people. It reads only the changed shifts. */
+async function isCovered(
   server: Server,
-  {id: orgId, timezone, station}: Org,
-): Promise<void> {
+  {id: orgId, timezone}: Org,
+  date: string,
+): Promise<boolean> {
+  const id = forecastIdOf(orgId, date);
+  const read = new Reader(server.db, orgId);
+  const [alert, check] = await Promise.all([
+    read.get(weatherAlerts, id),
+    read.get(weatherChecks, id),
+  ]);
+  if (!check || alert?.outlook?.problem !== null) return false;
+
+  const now = server.now();
+  const changed = await shiftsAhead(read, date, timezone, now, check.shiftsUpTo);
+  const hasGrown = changed.some(
+    ({memberId, from, to}) =>
+      to > now &&
+      (isNewsTo(memberId, alert.severity, check.told) ||
+        hoursOf({from: Math.max(from, now), to}).some(hour => !check.hours.includes(hour))),
+  );
+  if (!hasGrown && changed.length > 0) {
+    await transact(server, orgId, change =>
+      change.update(weatherChecks, id, {shiftsUpTo: lastChangeOf(changed)}),
+    );
+  }
+  return !hasGrown;
+}
+
+/** From the morning on, gets a whole forecast for a company's shifts. It may run any number of times. */
+export async function checkCompany(server: Server, org: Org): Promise<void> {
+  const {id: orgId, timezone, station} = org;
   const {weather} = server;
   const now = server.now();
   if (!weather || !station || clockTimeAt(now, timezone) < MORNING_CHECK) return;
@@ -43,8 +86,9 @@ export async function checkCompany(
   const date = dayAt(now, timezone);
   const id = forecastIdOf(orgId, date);
   const read = new Reader(server.db, orgId);
-  if ((await read.get(weatherAlerts, id))?.outlook?.problem === null) return;
-  const coming = (await shiftsAhead(read, date, timezone, now)).filter(shift => shift.to > now);
+  if (await isCovered(server, org, date)) return;
+  const scheduled = await shiftsAhead(read, date, timezone, now);
+  const coming = scheduled.filter(shift => shift.to > now);
   if (coming.length === 0) return;
 
   const failed = (error: unknown): null => {
@@ -57,19 +101,19 @@ export async function checkCompany(
   ]);
 
   await transact(server, orgId, async change => {
-    const earlier = await change.get(weatherAlerts, id);
-    if (earlier?.outlook?.problem === null) return;
+    const [earlier, check] = await Promise.all([
+      change.get(weatherAlerts, id),
+      change.get(weatherChecks, id),
+    ]);
     const outlook = outlookOf({forecast, advisories}, coming, now, earlier?.outlook);
     const severity = severityOf(outlook);
     change.set(weatherAlerts, {id, date, severity, outlook, source: weather.name, summary: ''});
-    if (rankOf(severity) > rankOf(earlier?.severity ?? 'info')) {
-      change.notify({
-        ...headlineOf(outlook),
-        to: coming.map(shift => shift.memberId),
-        topic: 'weather',
-        target: {screen: 'Today'},
-      });
-    }
+    const told = {...check?.told};
+    const to = coming.map(shift => shift.memberId).filter(each => isNewsTo(each, severity, told));
+    for (const memberId of to) told[memberId] = severity;
+    const hours = [...new Set(coming.flatMap(hoursOf))];
+    change.set(weatherChecks, {id, hours, told, shiftsUpTo: lastChangeOf(scheduled)});
+    change.notify({...headlineOf(outlook), to, topic: 'weather', target: {screen: 'Today'}});
   });
 }
 

@@ -1,5 +1,5 @@
 import {addDays} from '../../../domain/core/time';
-import {shifts, shiftSpan} from '../../../domain/schedule/shifts';
+import {shifts, shiftSpan, type Shift} from '../../../domain/schedule/shifts';
 import type {Span} from '../../../domain/weather/outlook';
 import type {Reader} from '../core/reader';
 
@@ -9,12 +9,15 @@ export async function shiftsAhead(
   today: string,
   timezone: string,
   now: number,
-): Promise<(Span & {memberId: string})[]> {
+  changedAfter?: number,
+): Promise<(Span & Shift)[]> {
   const scheduled = await read.list({
     collection: shifts,
     where: [
       ['date', 'in', [addDays(today, -1), today]],
       ['status', '==', 'scheduled'],
+      // Stored times are finer than a millisecond.
+      ...(changedAfter ? [['updatedAt', '>=', changedAfter + 1] as const] : []),
     ],
   });
   return scheduled

@@ -19,6 +19,6 @@ export function usePunch(): MakePunch {
     const unsure = previous && unjudged.get(previous.id);
     const sameCode = !unsure || unsure.qrValue === qrValue;
     if (previous && sameCode && isDoubleScan({type, at}, previous)) return previous.id;
-    return enqueue({collection: punches, fields: {type, at, qrValue, offline}});
+    return enqueue({collection: punches, fields: {type, at, qrValue, offline, phoneSentAt: null}});
   };
 }

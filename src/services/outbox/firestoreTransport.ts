@@ -18,7 +18,9 @@ export const createFirestoreTransport = (db: Firestore): Transport => ({
     const batch = writeBatch(db);
     for (const item of items) {
       const stamps = Object.fromEntries(item.serverTimes.map(field => [field, serverTimestamp()]));
-      batch.set(doc(db, item.path), {...item.fields, ...stamps});
+      // A record asks for the phone's time by having this field, so that its clock can be checked.
+      const clock = 'phoneSentAt' in item.fields && {phoneSentAt: Date.now()};
+      batch.set(doc(db, item.path), {...item.fields, ...clock, ...stamps});
       const {orgId, ownerUid, memberId} = item.fields;
       const [parentType, parentId] = item.path.split('/');
       for (const {id, type} of item.files) {

@@ -1,6 +1,7 @@
 import {readUpTo, say} from '../../../dev/sample/chatting';
 import {saveGroup} from '../../../domain/chat/callables';
 import {channels, directChannelIdOf, dispatchChannelIdOf} from '../../../domain/chat/channels';
+import {registerPush} from '../../../domain/notifications/callables';
 import {peopleToWake} from '../../../functions/src/chat/peopleToWake';
 import {createTeam} from '../../support/team';
 
@@ -54,7 +55,9 @@ describe('channels @comms', () => {
   test('in dispatch a driver wakes the staff, and staff wake all who haven’t muted it', async () => {
     const {owner, dispatcher, driver, colleague} = team;
     const channel = await company.read.require(channels, dispatchChannelIdOf(company.orgId));
-    const woken = async sender => new Set(await peopleToWake(company.read, channel, sender.id));
+    const woken = async sender => new Set(await peopleToWake(company.read, channel, sender.id, []));
+    for (const person of [owner, dispatcher, driver, colleague])
+      await company.call(person, registerPush, {token: person.uid, language: 'en'});
     await readUpTo(company, colleague, {channelId: channel.id, readUpTo: 1, muted: true});
 
     expect(await woken(driver)).toEqual(new Set([owner.id, dispatcher.id]));

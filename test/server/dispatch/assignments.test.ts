@@ -60,23 +60,28 @@ describe('routes @dispatch', () => {
     expect(await station.noticesOf(driver)).toEqual(['routeChanged']);
   });
 
-  test('only its own driver’s receipt marks a route as seen', async () => {
+  test('only its own driver’s receipt, for its present details, marks a route as seen', async () => {
     const route = await station.addRoute('CX1', {memberId: driver.id});
-    const see = person =>
+    const see = (person, version) =>
       company.arrive(person, {
         collection: receipts,
-        id: receiptIdOf('route', route.id, 1, person.uid),
+        id: receiptIdOf('route', route.id, version, person.uid),
         fields: {
           subjectType: 'route',
           subjectId: route.id,
-          version: 1,
+          version,
           contentHash: null,
           signatureId: null,
           acknowledgedAt: 1,
         },
       });
-    await see(driver);
-    await see(colleague);
+    const earlier = await reread(route);
+    await station.dispatch(editRoute, {routeId: route.id, changes: {stagingLocation: 'STG.Z9'}});
+    const {updatedAt} = await reread(route);
+    await see(driver, earlier.updatedAt);
+    await see(colleague, updatedAt);
+    expect((await reread(route)).seenById).toBeNull();
+    await see(driver, updatedAt);
     expect((await reread(route)).seenById).toBe(driver.id);
   });
 });

@@ -92,6 +92,29 @@ test('the day’s drivers are told once, and the service is asked no more', asyn
   ]);
 });
 
+test('a driver who is scheduled later is told, and nobody twice', async () => {
+  const {check, notices, addRoute, driver, colleague} = await station();
+  sky = SKIES.wind;
+  await check();
+  await addRoute('CX2', {date: DATE, memberId: colleague.id});
+  await check();
+  await check();
+  const told = (await notices()).map(notice => notice.memberId);
+  expect(told.sort()).toEqual([driver.id, colleague.id].sort());
+});
+
+test('hours that are scheduled later are tested, and known hours aren’t again', async () => {
+  const {check, forecast, addRoute, colleague} = await station();
+  await check();
+  [sky, requests] = [SKIES.wind, []];
+  await addRoute('CX2', {date: DATE, memberId: colleague.id});
+  await check();
+  expect(requests).toEqual([]);
+  await addRoute('CX2', {date: DATE, memberId: colleague.id, standUpTime: '12:00'});
+  await check();
+  expect((await forecast()).severity).toBe('caution');
+});
+
 test('nothing is fetched on a day without shifts', async () => {
   const {check} = await station({}, '2041-02-01');
   await check();

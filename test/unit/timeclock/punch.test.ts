@@ -61,6 +61,17 @@ test.each([
   expect(JSON.stringify(entry)).not.toContain('secret');
 });
 
+test.each([
+  ['right', 0, []],
+  ['slow', -20 * MINUTE, ['suspectClock']],
+  ['fast', 20 * MINUTE, ['suspectClock']],
+])('an offline punch from a phone whose clock is %s at sending', (_name, skew, flags) => {
+  const updatedAt = NOON + HOUR;
+  const made = {id: 'p', type: 'mealStart', at: NOON, qrValue: null, offline: true};
+  const sent = {...made, updatedAt, phoneSentAt: updatedAt + skew};
+  expect(entryOf(sent, {code: null, active: true, timezone: ZONE}).flags).toEqual(flags);
+});
+
 describe('the time that someone left', () => {
   const entries = entriesOf(
     arriving([punch('in', '2027-01-05 17:00'), punch('in', '2027-01-06 09:00')]),
