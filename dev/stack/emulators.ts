@@ -1,13 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {
-  createWriteStream,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  watch,
-  writeFileSync,
-} from 'node:fs';
+import {createWriteStream, mkdirSync, writeFileSync} from 'node:fs';
 import {resolve as absolute} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {context} from 'esbuild';
@@ -31,16 +24,6 @@ function configFile(): string {
   return file;
 }
 
-function joinRules(): void {
-  const parts = readdirSync('rules')
-    .filter(name => name.endsWith('.rules'))
-    .map(name => readFileSync(`rules/${name}`, 'utf8'));
-  writeFileSync(
-    'firestore.rules',
-    `rules_version = '2';\nservice cloud.firestore {\nmatch /databases/{database}/documents {\n${parts.join('\n')}}\n}\n`,
-  );
-}
-
 export const emulatorsAreRunning = (): Promise<boolean> =>
   fetch(`${originOf('hub')}/emulators`).then(
     response => response.ok,
@@ -51,12 +34,6 @@ export async function startEmulators(onExit: OnExit): Promise<void> {
   requireEmulatorTools();
   await requireFreePorts(emulatorPorts);
   mkdirSync(SCRATCH, {recursive: true});
-  joinRules();
-  let rejoin: ReturnType<typeof setTimeout>;
-  watch('rules', () => {
-    clearTimeout(rejoin);
-    rejoin = setTimeout(joinRules, 500);
-  });
 
   const bundler = await context(
     functionsBundle('dev/functions/index.ts', 'dev/functions/lib/index.js'),

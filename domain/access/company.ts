@@ -4,7 +4,7 @@ import {errorKey} from '../core/refusal';
 import {phoneNumber} from './people';
 import type {Org} from './records';
 
-export const MAX_STAND_UP_LEAD = 180;
+const MAX_STAND_UP_LEAD = 180;
 
 function isTimeZone(timeZone: string): boolean {
   try {

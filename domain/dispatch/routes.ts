@@ -4,7 +4,6 @@ import {clockTime, companyRecord, day, id} from '../core/fields';
 
 /** Who last set a field. An import never overrules a source later in this list than its own. */
 export const ROUTE_SOURCES = ['routesExport', 'waveSheet', 'hand'] as const;
-export type RouteSource = (typeof ROUTE_SOURCES)[number];
 
 const routeSchema = companyRecord.extend({
   date: day,

@@ -2,8 +2,7 @@ import {z} from 'zod';
 import {defineCollection} from '../core/collection';
 import {id, ownedRecord} from '../core/fields';
 
-export const FILE_TYPES = ['jpg', 'svg', 'pdf'] as const;
-export type FileType = (typeof FILE_TYPES)[number];
+const FILE_TYPES = ['jpg', 'svg', 'pdf'] as const;
 
 export const fileRefSchema = z.object({id, type: z.enum(FILE_TYPES)});
 /** A photo, signature or PDF. Its id is the object's name in the `MediaStore`. */
@@ -18,5 +17,4 @@ const storedFileSchema = ownedRecord.extend({
   /** Null until the upload is whole. */
   remotePath: z.string().nullable(),
 });
-export type StoredFile = z.infer<typeof storedFileSchema>;
 export const files = defineCollection({name: 'files', schema: storedFileSchema});

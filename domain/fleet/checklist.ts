@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {optionalText} from '../core/fields';
 
 export const MAX_CHECKLIST_ITEMS = 40;
-export const MAX_ITEM_LABEL = 60;
+const MAX_ITEM_LABEL = 60;
 
 const STANDARD_KEYS = [
   'brakes',

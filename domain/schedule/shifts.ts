@@ -4,13 +4,7 @@ import {clockTime, companyRecord, day, id, instant} from '../core/fields';
 import {addDays, addMinutes, instantOf, MINUTE} from '../core/time';
 
 export const SHIFT_KINDS = ['route', 'standby', 'training'] as const;
-export const SHIFT_STATUSES = [
-  'scheduled',
-  'called_out',
-  'replaced',
-  'completed',
-  'unassigned',
-] as const;
+const SHIFT_STATUSES = ['scheduled', 'called_out', 'replaced', 'completed', 'unassigned'] as const;
 export const OVERTIME_AFTER_MINUTES = 40 * 60;
 export const USUAL_SHIFT_MINUTES = 10 * 60;
 

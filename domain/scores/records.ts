@@ -50,7 +50,6 @@ export const scoreWeeks = defineCollection({name: 'scoreWeeks', schema: scoreWee
 
 /** What a driver reads. It names no member, so it is theirs as soon as their profile has its ID. */
 const weeklyScoreSchema = revised.extend(scoreRowSchema.shape);
-export type WeeklyScore = z.infer<typeof weeklyScoreSchema>;
 export const weeklyScores = defineCollection({name: 'weeklyScores', schema: weeklyScoreSchema});
 
 /** The same rows, a few hundred to a document, so that the whole team costs a few reads. */
@@ -122,7 +121,7 @@ export const coachingNotes = defineCollection({
   schema: coachingNoteSchema,
 });
 
-export const EARNED_BADGES = ['topTier', 'streak', 'mostImproved'] as const;
+const EARNED_BADGES = ['topTier', 'streak', 'mostImproved'] as const;
 
 const badgeSchema = companyRecord.extend({
   kind: z.enum([...EARNED_BADGES, 'byHand']),

@@ -20,7 +20,7 @@ test('an action whose reply was lost happens once when it is sent again', async 
   await phone.getByLabel('Message').fill('Slow down.');
 
   await phone.button(/^Send/).click();
-  await expect(phone.text(/Try again/)).toBeVisible();
+  await expect(phone.text(/safe to try again/)).toBeVisible();
   await phone.button(/^Send/).click();
   await expect(phone.getByLabel('Message')).toBeHidden();
   expect(await team.company.read.list({collection: announcements})).toHaveLength(1);

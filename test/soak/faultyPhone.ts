@@ -8,7 +8,7 @@ const WRITES = ['setItem', 'removeItem', 'keep', 'writeText', 'rename', 'remove'
 const NEED_SPACE = ['setItem', 'keep', 'writeText'];
 
 /** Ways to break the outbox on purpose, which the soak must catch. */
-export const SABOTAGE = {
+const SABOTAGE = {
   forgetful: storage => ({
     ...storage,
     setItem: async (key, text) => key.startsWith('outbox/') || storage.setItem(key, text),

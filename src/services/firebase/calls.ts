@@ -11,6 +11,9 @@ import {codeOf} from './errors';
 /** Any later, the same input is taken as a new wish. */
 const RETRY_WINDOW = 30 * MINUTE;
 
+/** The SDK reports a cut connection as `internal`. The server logs its own faults. */
+const UNANSWERED = ['deadline-exceeded', 'internal', 'unavailable'];
+
 export type Call = <Input extends z.ZodType, Output>(
   callable: Callable<Input, Output>,
   input: z.input<Input>,
@@ -46,10 +49,10 @@ export function createCall({auth, functions}: FirebaseClient, connection: Connec
       const refusal = refusalIn(error);
       if (refusal) throw refusal;
       unanswered.set(callable, {action, requestId, until: Date.now() + RETRY_WINDOW});
-      if (codeOf(error) === 'deadline-exceeded' || !(await connection.check())) {
-        throw new Refusal('common:errors.noAnswer');
-      }
-      throw error;
+      void connection.check();
+      throw UNANSWERED.includes(codeOf(error) ?? '')
+        ? new Refusal('common:errors.noAnswer')
+        : error;
     }
   };
 }

@@ -36,7 +36,7 @@ export const test = base.extend<Fixtures>({
         ...options,
       });
       const page = await context.newPage();
-      page.on('pageerror', error => faults.push(error.stack ?? error.message));
+      page.on('pageerror', error => faults.push(error.stack || error.message));
       pages.push(page);
       return page;
     });

@@ -1,3 +1,0 @@
-match /fuelStations/{id} {
-  allow read: if readsOwn(resource.data.orgId, FUEL());
-}

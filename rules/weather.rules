@@ -1,4 +1,0 @@
-match /weatherAlerts/{id} {
-  // No permission hides a safety warning.
-  allow read: if isMember(resource.data.orgId);
-}
