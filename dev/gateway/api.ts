@@ -9,7 +9,7 @@ import {pushRoutes} from '../push/pushRoutes';
 import {ports} from '../stack/ports';
 import {posterRoutes} from '../timeclock/posterRoutes';
 import {weatherRoutes} from '../weather/weatherRoutes';
-import {closeAbandonedChannels} from './abandonedChannels';
+import {listenChannels} from './listenChannels';
 
 const forwardTo =
   (port: number): RequestHandler =>
@@ -31,7 +31,7 @@ const forwardTo =
 export const createApi = (): Router =>
   Router()
     .head('/generate_204', (_request, response) => void response.sendStatus(204))
-    .all('/google.firestore.v1.Firestore/Listen/channel', closeAbandonedChannels())
+    .all('/google.firestore.v1.Firestore/Listen/channel', listenChannels())
     .all(/^\/(google\.firestore\.v1\.Firestore|v1\/projects)\//, forwardTo(ports.firestore))
     .all(/^\/demo-[\w-]+\//, forwardTo(ports.functions))
     .all(/^\/(securetoken\.googleapis\.com|emulator\/action)/, forwardTo(ports.auth))

@@ -16,7 +16,7 @@ async function isOwner(request: Request, id: string): Promise<boolean> {
 async function readableType(request: Request, id: string): Promise<string | undefined> {
   const address = `${originOf('firestore')}/v1/projects/${PROJECT_ID}/databases/(default)/documents/files/${encodeURIComponent(id)}`;
   const answer = await fetch(address, {
-    headers: {authorization: request.headers.authorization ?? ''},
+    headers: {authorization: request.headers.authorization ?? '', connection: 'close'},
   });
   return answer.ok ? (await answer.json()).fields.type.stringValue : undefined;
 }
