@@ -1,11 +1,31 @@
-import {tzOffset} from '@date-fns/tz';
-
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const offsetAt = (at: number, timezone: string): number =>
-  tzOffset(timezone, new Date(at)) * MINUTE;
+const clocks: Record<string, Intl.DateTimeFormat> = {};
+
+// Hermes can't name a zone's offset without a megabyte of polyfills, but it can read the zone's clock.
+function offsetAt(at: number, timeZone: string): number {
+  clocks[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  const parts = clocks[timeZone].formatToParts(at);
+  const read = (field: string): number => Number(parts.find(({type}) => type === field)?.value);
+  const wall = Date.UTC(
+    read('year'),
+    read('month') - 1,
+    read('day'),
+    read('hour') % 24,
+    read('minute'),
+  );
+  return wall - Math.floor(at / MINUTE) * MINUTE;
+}
 
 const wallClock = (at: number, timezone: string): string =>
   new Date(at + offsetAt(at, timezone)).toISOString();
