@@ -35,6 +35,7 @@ body,
 }
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 /* On a phone a covered screen keeps its size. Collapsed, its list would mount every row at once. */
@@ -44,4 +45,10 @@ body,
 }
 #root div[style*='display: none'] [style*='visibility: visible'] {
   visibility: hidden !important;
+}
+
+/* A phone shows focus with its caret and keyboard. */
+input,
+textarea {
+  outline: none;
 }

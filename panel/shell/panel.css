@@ -21,6 +21,7 @@
 
 body {
   background: var(--pageMuted);
+  text-rendering: geometricPrecision;
 }
 
 .mantine-Input-wrapper[data-variant='default']:not([data-error]) {

@@ -17,7 +17,7 @@ const StatTile = ({label, value, tone, onPress}: Props): ReactNode => (
     <Text variant="section" color={tone} center>
       {value}
     </Text>
-    <Text variant="caption" color={tone} center>
+    <Text variant="caption" color={tone} center maxFontSizeMultiplier={1.2}>
       {label}
     </Text>
   </Card>

@@ -28,8 +28,6 @@ export async function startFaultyLink(dice: Dice, note: (fault: string) => void)
     const refuse = (code, status) =>
       response.writeHead(code).end(JSON.stringify({error: {code, status}}));
 
-    // Signing in needs signal, so the script's own sign-ins always get it.
-    if (path.includes('identitytoolkit')) return pass();
     if (link.mode === 'down') return response.destroy();
     if (link.mode === 'dead') return held.push({pass, response});
     const faults = method === 'PUT' ? UPLOAD_FAULTS : path.includes(':commit') && WRITE_FAULTS;
@@ -52,12 +50,14 @@ export async function startFaultyLink(dice: Dice, note: (fault: string) => void)
   return {
     origin: `http://${HOST}:${server.address().port}`,
     setMode(mode: 'up' | 'down' | 'dead') {
+      const before = link.mode;
       link.mode = mode;
-      if (mode === 'dead') return;
+      if (mode === 'dead') return before;
       // Half of what a dead link swallowed still arrives, behind requests that were made after it.
       for (const {pass, response} of held)
         setTimeout(dice.chance(0.5) ? pass : () => response.destroy(), dice.below(1500));
       held = [];
+      return before;
     },
     stopFaults: () => (link.faulty = false),
     close: () => server.close().closeAllConnections(),

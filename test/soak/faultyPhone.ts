@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {startHeadlessPhone} from '../../dev/headless/headlessPhone';
+import {startHeadlessPhone, until} from '../../dev/headless/headlessPhone';
 import {createMemoryFiles} from '../../dev/headless/memoryFiles';
 import {createMemoryStore} from '../../src/services/data/memoryStore';
 import {startFaultyLink} from './faultyLink';
@@ -73,7 +73,15 @@ export class FaultyPhone {
       },
       this.link.origin,
     );
-    await this.app.signIn(this.user);
+    await until(() => this.app.session.state.get().phase !== 'starting');
+    await this.signIn();
+  }
+
+  /** Signing in needs signal, so the phone has it for that long. */
+  async signIn() {
+    const mode = this.link.setMode('up');
+    await this.whileAlive(() => this.app.signIn(this.user));
+    this.setLink(mode);
   }
 
   /** Resolves to null if the app is killed first. */

@@ -21,7 +21,7 @@ const MISHAPS = {
   async 'sign-out'({phone, users}) {
     [phone.user] = users.reverse();
     await phone.whileAlive(() => phone.app.session.signOut());
-    if (!phone.life.over) await phone.app.signIn(phone.user);
+    if (!phone.life.over) await phone.signIn();
   },
 };
 
