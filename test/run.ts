@@ -15,7 +15,8 @@ const INDEXES = ['tsx', 'test/checkIndexes.ts'];
 const STAGES: Record<string, string[][][]> = {
   all: [
     [['jest'], INDEXES],
-    [[...SOAK, '--seed=1', '--actions=120'], [...E2E, '--grep-invert=@a11y'], INDEXES],
+    [[...SOAK, '--seed=1', '--actions=120']],
+    [[...E2E, '--grep-invert=@a11y'], INDEXES],
     [[...E2E, '--grep=@a11y'], INDEXES],
   ],
   server: [[['jest', '--selectProjects=server', '--runInBand', ...passedOn]]],
