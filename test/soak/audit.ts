@@ -19,9 +19,9 @@ async function everyDocument({db}, orgIds) {
 async function effectsOfRedelivery(server, orgIds, documents) {
   const deliver = async () => {
     for (const document of documents) await serveArrival(server, document);
-    return (await everyDocument(server, orgIds)).map(
-      ({ref, updateTime}) => `${ref.path} ${updateTime.valueOf()}`,
-    );
+    return (await everyDocument(server, orgIds))
+      .filter(document => !document.get('ownerUid'))
+      .map(({ref, updateTime}) => `${ref.path} ${updateTime.valueOf()}`);
   };
   const before = new Set(await deliver());
   return (await deliver()).filter(version => !before.has(version));

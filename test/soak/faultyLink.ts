@@ -11,7 +11,7 @@ const FAULT_ODDS = 0.12;
 
 /** Stands between one phone and the backend, and spoils its writes and uploads at random. */
 export async function startFaultyLink(dice: Dice, note: (fault: string) => void) {
-  const link = {mode: 'up', faulty: true};
+  const link = {mode: 'up'};
   let held = [];
 
   const server = createServer(async (incoming, response) => {
@@ -31,7 +31,7 @@ export async function startFaultyLink(dice: Dice, note: (fault: string) => void)
     if (link.mode === 'down') return response.destroy();
     if (link.mode === 'dead') return held.push({pass, response});
     const faults = method === 'PUT' ? UPLOAD_FAULTS : path.includes(':commit') && WRITE_FAULTS;
-    if (!faults || !link.faulty || !dice.chance(FAULT_ODDS)) return pass();
+    if (!faults || !dice.chance(FAULT_ODDS)) return pass();
 
     const fault = dice.pick(faults);
     note(fault);
@@ -59,7 +59,7 @@ export async function startFaultyLink(dice: Dice, note: (fault: string) => void)
       held = [];
       return before;
     },
-    stopFaults: () => (link.faulty = false),
+
     close: () => server.close().closeAllConnections(),
   };
 }
