@@ -61,6 +61,7 @@ export async function startEmulators(onExit: OnExit): Promise<void> {
       ...process.env,
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       npm_config_offline: 'true',
       CI: 'true',
       TMPDIR: absolute(SCRATCH),
