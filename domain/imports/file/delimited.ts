@@ -3,10 +3,11 @@ import {groupBy} from '../../core/lists';
 import {Refusal} from '../../core/refusal';
 import type {Sheet, SheetRow} from '../fileKind';
 import {MAX_TITLE_ROWS, MEGABYTE} from '../limits';
-import {decimalMarkOf, keepRow} from './sheetRows';
+import {checkSheetSize, decimalMarkOf, keepRow} from './sheetRows';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 100_000;
+const CHUNK_LENGTH = MEGABYTE / 2;
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -31,19 +32,24 @@ function delimiterOf(text: string): string | undefined {
 export function readDelimited(bytes: Uint8Array): Sheet {
   const text = decode(bytes).replace(/\r\n?/g, '\n');
   const delimiter = delimiterOf(text);
+  const format = {delimiter, newline: '\n' as const};
   const rows: SheetRow[] = [];
   let line = 0;
+  let readTo = 0;
   // In chunks, so that a limit or a fault stops it early.
   const options = {
-    delimiter,
-    newline: '\n' as const,
-    chunkSize: MEGABYTE / 2,
-    chunk({data, errors: [fault]}: Papa.ParseResult<string[]>) {
+    ...format,
+    chunkSize: CHUNK_LENGTH,
+    chunk({data, errors: [fault], meta}: Papa.ParseResult<string[]>) {
       if (fault) throw new Refusal('imports:errors.openQuote', {row: line + (fault.row ?? 0) + 1});
       for (const cells of data) {
         line += 1;
         keepRow(rows, line, cells);
       }
+      // Papa Parse holds back a row until it ends, however many cells that takes.
+      readTo += CHUNK_LENGTH;
+      const [unfinished = []] = Papa.parse<string[]>(text.slice(meta.cursor, readTo), format).data;
+      checkSheetSize(rows.length, unfinished.length);
     },
   };
   Papa.parse(text, options);

@@ -87,6 +87,11 @@ describe('under a memory cap', () => {
     ['one row too many', () => rosterOf(MAX_ROWS + 1), '20,000 rows'],
     ['millions of short rows', () => 'a\n'.repeat(5 * MEGABYTE), '20,000 rows'],
     ['millions of columns', () => ','.repeat(10 * MEGABYTE), '500 columns'],
+    [
+      'millions of columns after a long cell',
+      () => `Name,Email\n${'a'.repeat(MEGABYTE)}${','.repeat(8 * MEGABYTE)}`,
+      '500 columns',
+    ],
     ['one byte too many', () => Buffer.alloc(10 * MEGABYTE + 1, 'a'), '10 MB'],
     ['a workbook that unpacks to a huge one', () => swollenWorkbook(150 * MEGABYTE), '100 MB'],
     [
