@@ -35,5 +35,7 @@ export async function seedAreas(sample: Sample): Promise<Sample> {
 }
 
 /** A lively company dated from today, and a second one that is just starting. */
-export const seedSample = (mailDomain: string = 'vanward.example'): Promise<Sample> =>
-  seedTeam(mailDomain).then(seedWorkWeek).then(seedAreas);
+export const seedSample = (
+  mailDomain: string = 'vanward.example',
+  surnames?: string,
+): Promise<Sample> => seedTeam(mailDomain, surnames).then(seedWorkWeek).then(seedAreas);

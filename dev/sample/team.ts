@@ -12,10 +12,11 @@ Paige Holcomb, Rafael Duarte, Tasha Greer, Minh Pham, Owen Gallagher, Lucía Mon
 Anika Shah, Brett Sorensen, Imani Wells, Felipe Arango, Joy Castellano, Sam Redcloud, Nadia Petrova,
 Theo Marchetti`.split(/,\s+/);
 
-/** `mailDomain` keeps one run's accounts apart from another's. */
-export async function seedTeam(mailDomain: string): Promise<SampleTeam> {
+/** `mailDomain` keeps one run's accounts apart from another's. `surnames` lengthens every name. */
+export async function seedTeam(mailDomain: string, surnames: string = ''): Promise<SampleTeam> {
+  const lengthened = (name: string): string => `${name} ${surnames}`.trim();
   const person = (displayName: string, role: Hire['role'], index: number): Hire => ({
-    displayName,
+    displayName: lengthened(displayName),
     role,
     email: `${searchable(displayName).split(' ')[0]}@${mailDomain}`,
     phone: `+131255501${String(index).padStart(2, '0')}`,
@@ -23,7 +24,7 @@ export async function seedTeam(mailDomain: string): Promise<SampleTeam> {
   });
 
   const company = await LocalCompany.create({
-    name: 'Lakeshore Parcel',
+    name: lengthened('Lakeshore Parcel'),
     timezone: 'America/Chicago',
     station: SAMPLE_STATION,
     dispatchPhone: '+13125550199',

@@ -1,51 +1,54 @@
+import type {Page} from '@playwright/test';
+import {LANGUAGES, type Language} from '../../src/i18n/resources';
+import {fitPhone, LOOKS} from './looks';
+import type {Stop} from './stop';
 import {stopsByArea} from './stops';
+import {emptyStopsByRole} from './stops/empty';
 import {test, walk} from './walk';
 
-const LOOKS = {
-  en: [
-    {colorScheme: 'light', width: 430, height: 932},
-    {colorScheme: 'dark', width: 320, height: 640},
-  ],
-  es: [
-    {colorScheme: 'dark', width: 430, height: 932},
-    {colorScheme: 'light', width: 320, height: 640},
-  ],
-} as const;
+const programOf = (stop: Stop) => (stop.path ? 'panel' : 'phone');
 
-// The browser renderer has no font scale, so this does to each text what a phone's setting would.
-function enlargeText() {
-  const texts = [...document.querySelectorAll('[dir=auto]:not([aria-hidden])')].filter(
-    text => !text.closest('[role=tab]'),
-  );
-  const sizes = texts
-    .map(text => getComputedStyle(text))
-    .map(({fontSize, lineHeight}) => ({
-      fontSize: `calc(${fontSize} * 1.4)`,
-      lineHeight: `calc(${lineHeight} * 1.4)`,
-    }));
-  texts.forEach((text, index) => Object.assign(text.style, sizes[index]));
+const shootInto = (folder: string, locale: Language) => async (page: Page, stop: Stop) => {
+  for (const look of LOOKS[locale]) {
+    if (stop.path && look.largeText) continue;
+    await page.emulateMedia({colorScheme: look.colorScheme});
+    if (!stop.path) await fitPhone(page, look);
+    // Lists and sheets measure themselves again after a resize.
+    await page.waitForTimeout(400);
+    await page.screenshot({
+      path: `build/screenshots/${folder}/${programOf(stop)}-${stop.name}-${locale}-${look.name}.png`,
+    });
+  }
+};
+
+/** Each folder's phone stops and panel stops apart, so that `-g phone` or `-g panel` takes one kind. */
+const legsOf = (stopsByFolder: Record<string, Stop[]>) =>
+  Object.entries(stopsByFolder)
+    .flatMap(([folder, all]) =>
+      ['phone', 'panel'].map(program => ({
+        folder,
+        program,
+        stops: all.filter(stop => programOf(stop) === program),
+      })),
+    )
+    .filter(({stops}) => stops.length > 0);
+
+for (const {folder, program, stops} of legsOf(stopsByArea)) {
+  test(`${folder} in en on the ${program}`, ({openPhone, openPanel, sample}) =>
+    walk(stops, {openPhone, openPanel, sample}, 'en', shootInto(folder, 'en')));
+  // The longer wording meets the longer names.
+  test(`${folder} in es on the ${program}`, ({openPhone, openPanel, longNamed}) =>
+    walk(stops, {openPhone, openPanel, sample: longNamed}, 'es', shootInto(folder, 'es')));
 }
 
-for (const [area, stops] of Object.entries(stopsByArea)) {
-  for (const locale of ['en', 'es'] as const) {
-    test(`${area} in ${locale}`, ({openPhone, openPanel, sample}) =>
-      walk(stops, {openPhone, openPanel, sample}, locale, async (page, stop) => {
-        async function shoot(look) {
-          // Lists and sheets measure themselves again after a resize.
-          await page.waitForTimeout(400);
-          await page.screenshot({
-            path: `build/screenshots/${area}/${stop.path ? 'panel' : 'phone'}-${stop.name}-${locale}-${look}.png`,
-          });
-        }
-        for (const {colorScheme, ...size} of LOOKS[locale]) {
-          await page.emulateMedia({colorScheme});
-          if (!stop.path) await page.setViewportSize(size);
-          await shoot(colorScheme);
-        }
-        if (stop.path || locale !== 'es') return;
-        await page.setViewportSize({width: 390, height: 844});
-        await page.evaluate(enlargeText);
-        await shoot('large');
-      }));
+for (const {folder: role, program, stops} of legsOf(emptyStopsByRole)) {
+  for (const locale of LANGUAGES) {
+    test(`empty-${role} in ${locale} on the ${program}`, ({openPhone, openPanel, newCompany}) =>
+      walk(
+        stops,
+        {openPhone, openPanel, sample: newCompany},
+        locale,
+        shootInto(`empty-${role}`, locale),
+      ));
   }
 }

@@ -6,14 +6,20 @@ import {test as base, expect, type Fixtures} from '../e2e/support/fixtures';
 import type {Phone} from '../e2e/support/phone';
 import {wordingIn} from '../e2e/support/wording';
 import {putOffDocumentNotice} from './documentNotice';
+import {seedNewCompany} from './newCompany';
 import {reach} from './reach';
 import type {Stop} from './stop';
 
-export const test = base.extend<object, {sample: Sample}>({
-  sample: [
-    async ({}, use) => use(await seedSample(`${randomUUID().slice(0, 6)}.example`)),
-    {scope: 'worker', timeout: 400_000},
+const newDomain = () => `${randomUUID().slice(0, 6)}.example`;
+const ONCE = {scope: 'worker', timeout: 400_000} as const;
+
+export const test = base.extend<object, Record<'sample' | 'longNamed' | 'newCompany', Sample>>({
+  sample: [async ({}, use) => use(await seedSample(newDomain())), ONCE],
+  longNamed: [
+    async ({}, use) => use(await seedSample(newDomain(), 'Santamaría de los Remedios')),
+    ONCE,
   ],
+  newCompany: [async ({}, use) => use(await seedNewCompany(newDomain())), ONCE],
 });
 
 /** Goes to each stop from a fresh start, waits until it has loaded, and hands it over. */
@@ -45,6 +51,7 @@ export async function walk(
       await reach(stop, page, t, sample);
       await page.evaluate(() => document.fonts.ready);
       await inspect(page, stop);
+      if (!person) await page.close();
     });
   }
 }

@@ -77,6 +77,14 @@ export const access: Stop[] = [
   },
   {name: 'settings', as: 'owner', go: ({fromWork}) => fromWork('settings:titles.settings')},
   {
+    name: 'sign-out',
+    as: 'owner',
+    async go({page, t, fromWork}) {
+      await fromWork('settings:titles.settings');
+      await page.button(t('access:signOut.label')).click();
+    },
+  },
+  {
     name: 'checklist',
     as: 'nobody',
     path: '/',

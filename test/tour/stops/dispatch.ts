@@ -33,6 +33,11 @@ export const dispatch: Stop[] = [
   {name: 'choose-driver', as: 'dispatcher', go: thenTap('dispatch:fields.memberId')},
   {name: 'log-call-out', as: 'dispatcher', go: thenTap('dispatch:callOut.mark')},
   {name: 'add-route', as: 'dispatcher', go: tap('dispatch:titles.addRoute')},
+  {
+    name: 'edit-route',
+    as: 'dispatcher',
+    go: visit => openRoute(visit).then(() => tap('dispatch:titles.editRoute')(visit)),
+  },
   {name: 'roster', as: 'dispatcher', go: tap('dispatch:titles.roster')},
   {name: 'own-call-out', as: 'driver', go: tap('dispatch:mine.start')},
   {name: 'routes', as: 'owner', path: '/routes'},

@@ -100,6 +100,7 @@ export const fleet: Stop[] = [
     as: 'driver',
     go: ({page, t}) => page.button(t('inspection:start.again')).scrollIntoViewIfNeeded(),
   },
+  {name: 'unsent', as: 'driver', go: press('home:unsent.view')},
   {name: 'fleet', as: 'dispatcher', go: ({fromWork}) => fromWork('fleet:titles.fleet')},
   {name: 'vehicle', as: 'dispatcher', go: openVan(0)},
   {
@@ -124,6 +125,7 @@ export const fleet: Stop[] = [
     ),
   },
   {name: 'damage', as: 'dispatcher', go: openScrape},
+  {name: 'photo', as: 'dispatcher', go: then(openScrape, press('fleet:trace.found'))},
   {name: 'repair', as: 'dispatcher', go: then(openScrape, press('fleet:repair.damage.action'))},
   {name: 'vans', as: 'owner', path: '/vans'},
   {name: 'van-details', as: 'owner', path: '/vans', go: press('fleet:vans.edit', {van: 'LP-101'})},
