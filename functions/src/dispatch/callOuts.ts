@@ -3,9 +3,9 @@ import {Refusal} from '../../../domain/core/refusal';
 import {codesOf} from '../../../domain/dispatch/booking';
 import {callOut, replaceDriver, undoCallOut} from '../../../domain/dispatch/callables';
 import {callOuts, isCalledOut, isOver} from '../../../domain/dispatch/callOuts';
-import {absenceOf, type PersonDay} from '../../../domain/dispatch/personDay';
+import {absenceOf, workingShiftOf, type PersonDay} from '../../../domain/dispatch/personDay';
 import {obstacleToCovering} from '../../../domain/dispatch/replacement';
-import {shifts, type Shift} from '../../../domain/schedule/shifts';
+import {isWorked, shifts, type Shift} from '../../../domain/schedule/shifts';
 import {handle} from '../core/handlers';
 import {saveShifts} from '../schedule/saveShifts';
 import {coverShift, giveRoute} from './handOver';
@@ -84,12 +84,13 @@ async function releaseCover(call: DispatchCall, shift: Shift, coverId: string): 
   ]);
   const returned = cover.routes.filter(route => record?.movedRouteIds.includes(route.id));
   for (const route of returned) giveRoute(change, route, shift.memberId);
-  if (cover.shift?.status !== 'scheduled') return;
+  const own = workingShiftOf(cover);
+  if (!own) return;
   await tellDriver(call, coverId, 'dispatch:notices.released', {date: shift.date});
   if (cover.routes.length > returned.length) return;
-  if (record?.coverShiftBefore) change.update(shifts, cover.shift.id, record.coverShiftBefore);
-  else if (cover.shift.clockedInAt === null) change.remove(shifts, cover.shift.id);
-  else change.update(shifts, cover.shift.id, {kind: 'standby'});
+  if (record?.coverShiftBefore) change.update(shifts, own.id, record.coverShiftBefore);
+  else if (isWorked(own)) change.update(shifts, own.id, {kind: 'standby'});
+  else change.remove(shifts, own.id);
 }
 
 export const undoCallOutHandler = handle(undoCallOut, async call => {

@@ -1,8 +1,7 @@
-import {addDays, daysFrom} from '../../../domain/core/time';
 import {isWorking, shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import type {Stint} from '../../../domain/timeclock/hours';
 import type {Change} from '../core/change';
-import {shiftOfStint} from './shiftOfStint';
+import {attendanceOf, daysAround, shiftOfStint} from './attendance';
 
 const keyOf = (stint: Stint): string => `${stint.in.id}/${stint.out?.id}`;
 
@@ -20,7 +19,7 @@ export async function syncShifts(
   after: Stint[],
 ): Promise<void> {
   const changed = [...lacking(before, after), ...lacking(after, before)];
-  const dates = changed.flatMap(stint => daysFrom(addDays(stint.in.date, -1), 3)).sort();
+  const dates = changed.flatMap(stint => daysAround(stint.in.date)).sort();
   const nearby = await change.getAll(
     shifts,
     dates.map(date => shiftIdOf(memberId, date)),
@@ -28,9 +27,6 @@ export async function syncShifts(
   for (const shift of new Set(changed.map(stint => shiftOfStint(stint, nearby, timezone)))) {
     if (!shift || !isWorking(shift)) continue;
     const worked = after.filter(stint => shiftOfStint(stint, nearby, timezone) === shift);
-    change.update(shifts, shift.id, {
-      clockedInAt: worked[0]?.in.at ?? null,
-      status: worked.at(-1)?.out ? 'completed' : 'scheduled',
-    });
+    change.update(shifts, shift.id, attendanceOf(worked));
   }
 }

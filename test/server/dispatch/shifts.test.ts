@@ -28,9 +28,9 @@ const markOut = ({id}) => dispatch(callOut, {memberId: id, date, reason: 'noShow
 const coverWith = ({id}) => dispatch(replaceDriver, {memberId: driver.id, date, replacementId: id});
 const assign = ({id}, more) => dispatch(assignDriver, {routeId: route.id, memberId: id, ...more});
 
-async function scan(person, time) {
+async function scan(person, time, later = {}) {
   const {value: code} = await dispatch(getPoster, {});
-  await punchDay(company, person, {date, code}, {in: time});
+  await punchDay(company, person, {date, code}, {in: time, ...later});
   return instantOf(date, time, company.timezone);
 }
 
@@ -62,7 +62,23 @@ describe('an earlier scan @dispatch', () => {
     const person = await station.hire('Eve Early', 'driver', {transporterId});
     const at = await scan(person, '09:05');
     await ways[way](person);
-    expect((await shiftOf(person)).clockedInAt).toBe(at);
+    expect(await shiftOf(person)).toMatchObject({status: 'scheduled', clockedInAt: at});
+  });
+
+  test.each(Object.keys(ways))('with its clock-out completes a shift made by %s', async way => {
+    const person = await station.hire('Dan Done', 'driver', {transporterId});
+    const clockedInAt = await scan(person, '09:05', {out: '14:00'});
+    await ways[way](person);
+    expect(await shiftOf(person)).toMatchObject({status: 'completed', clockedInAt});
+  });
+
+  test('keeps a finished shift complete through a cover and its undoing', async () => {
+    await ways.publishing(colleague);
+    await scan(colleague, '09:05', {out: '14:00'});
+    await ways.replacement(colleague);
+    expect(await shiftOf(colleague)).toMatchObject({status: 'completed', kind: 'route'});
+    await dispatch(undoCallOut, {memberId: driver.id, date, replacedById: colleague.id});
+    expect(await shiftOf(colleague)).toMatchObject({status: 'completed', kind: 'standby'});
   });
 
   test('reaches a shift whose call-out is undone', async () => {
