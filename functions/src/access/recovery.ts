@@ -14,10 +14,10 @@ import {userWithPassword} from './identityToolkit';
 import {hashCode} from './recoveryCodes';
 import {auditEverywhere, changeSecurity, removeFactors} from './security';
 
-/** Counted by email before anything is checked, so the limit says nothing of which accounts exist. */
-async function countTry({db, now}: Server, email: string): Promise<void> {
+/** Only a try with the password counts, so a stranger can't use them up. Auth limits the others. */
+async function countTry({db, now}: Server, uid: string): Promise<void> {
   const windowEnd = (Math.floor(now() / RECOVERY.triesWindow) + 1) * RECOVERY.triesWindow;
-  const tries = db.collection('recoveryTries').doc(hashOf(`${email}/${windowEnd}`));
+  const tries = db.collection('recoveryTries').doc(`${uid}_${windowEnd}`);
   await tries.set({count: FieldValue.increment(1), expiresAt: new Date(windowEnd)}, {merge: true});
   if ((await tries.get()).get('count') > RECOVERY.tries) {
     throw new Refusal('access:errors.tooManyTries');
@@ -26,9 +26,9 @@ async function countTry({db, now}: Server, email: string): Promise<void> {
 
 export const redeemHandler = handleForAnyone(redeemRecoveryCode, async ({server, input}) => {
   const refusal = new Refusal('access:errors.wrongRecovery');
-  await countTry(server, input.email);
   const uid = await userWithPassword(server.identity, input.email, input.password);
   if (!uid) throw refusal;
+  await countTry(server, uid);
 
   const used = await hashCode(uid, input.recoveryCode);
   const ticket = randomBytes(32).toString('hex');
