@@ -1,7 +1,6 @@
-import {TZDate} from '@date-fns/tz';
 import {groupBy} from '../core/lists';
 import {compareText} from '../core/text';
-import {HOUR} from '../core/time';
+import {addMinutes, clockTimeAt, dayAt, HOUR, MINUTE} from '../core/time';
 import type {ExportLayout} from './callables';
 import {exceptionsOf, type Exception} from './exceptions';
 import {stintsOf, totalsOf} from './hours';
@@ -26,8 +25,13 @@ const HEADINGS: Record<ExportLayout, string[]> = {
 };
 
 /** With its offset, since one hour a year comes twice. */
-const stamp = (at: number | undefined, timezone: string): string =>
-  at === undefined ? '' : new TZDate(at, timezone).toISOString().replace(/\.\d+/, '');
+function stamp(at: number | undefined, timezone: string): string {
+  if (at === undefined) return '';
+  const seconds = new Date(at).toISOString().slice(17, 19);
+  const wall = `${dayAt(at, timezone)}T${clockTimeAt(at, timezone)}:${seconds}`;
+  const offset = Math.round((Date.parse(`${wall}Z`) - at) / MINUTE);
+  return `${wall}${offset < 0 ? '-' : '+'}${addMinutes('00:00', Math.abs(offset))}`;
+}
 
 const hours = (millis: number): string => (millis / HOUR).toFixed(4);
 
