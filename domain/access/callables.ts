@@ -40,6 +40,13 @@ export const syncMyClaims = defineCallable({
   output: done,
 });
 
+export const joinCompany = defineCallable({
+  name: 'joinCompany',
+  needs: 'member',
+  input: z.object({}),
+  output: done,
+});
+
 export const hideMyPhone = defineCallable({
   name: 'hideMyPhone',
   needs: 'member',

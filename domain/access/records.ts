@@ -31,6 +31,8 @@ const memberSchema = companyRecord.extend({
   searchName: z.string(),
   phoneHidden: z.boolean(),
   active: z.boolean(),
+  /** They have opened this company. Whether their account is in use elsewhere isn't its business. */
+  joined: z.boolean().default(false),
   deactivatedAt: instant.nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
@@ -67,7 +69,7 @@ export const permissions = defineCollection({name: 'permissions', schema: permis
 export const permissionIdOf = (orgId: string, role: Role): string => `${orgId}_${role}`;
 
 const membershipSchema = memberSchema
-  .pick({orgId: true, role: true, grants: true, displayName: true})
+  .pick({orgId: true, role: true, grants: true, displayName: true, joined: true})
   .extend({orgName: z.string()});
 export type Membership = z.infer<typeof membershipSchema>;
 

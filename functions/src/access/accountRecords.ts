@@ -50,9 +50,9 @@ export async function requireRoom(
 
 function membershipsAmong(own: readonly Member[], companies: Map<string, Org>): Membership[] {
   return own
-    .flatMap(({active, orgId, role, grants, displayName}) => {
+    .flatMap(({active, orgId, role, grants, displayName, joined}) => {
       const org = companies.get(orgId);
-      return active && org ? [{orgId, role, grants, displayName, orgName: org.name}] : [];
+      return active && org ? [{orgId, role, grants, displayName, joined, orgName: org.name}] : [];
     })
     .sort((a, b) => compareText(a.orgName, b.orgName));
 }
@@ -74,7 +74,7 @@ export async function alignAccounts(
     const known = held.get(uid)?.orgIds ?? [];
     const orgIds = [...new Set([...known, ...named.flatMap(each => each.orgId ?? [])])];
     const memberIds = orgIds.map(orgId => memberIdOf(orgId, uid));
-    return {uid, orgIds, memberIds, joined: orgIds.length > known.length};
+    return {uid, orgIds, memberIds, hasGrown: orgIds.length > known.length};
   });
   const everyMember = await readAcrossCompanies(
     server,
@@ -88,10 +88,10 @@ export async function alignAccounts(
   );
 
   const fixes: [DocumentReference, object][] = [];
-  for (const {uid, orgIds, memberIds, joined} of users) {
+  for (const {uid, orgIds, memberIds, hasGrown} of users) {
     const own = memberIds.flatMap(id => everyMember.get(id) ?? []);
     const memberships = membershipsAmong(own, companies);
-    if (joined || !isDeepStrictEqual(memberships, held.get(uid)?.memberships ?? [])) {
+    if (hasGrown || !isDeepStrictEqual(memberships, held.get(uid)?.memberships ?? [])) {
       fixes.push([
         accountRef(server, uid),
         {memberships, orgIds: FieldValue.arrayUnion(...orgIds)},

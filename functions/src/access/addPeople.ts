@@ -16,7 +16,7 @@ import {markStale, syncMembers} from './syncAccount';
 const PEOPLE_IN_A_TRANSACTION = 100;
 
 export type NewPerson = Pick<PersonDetails, 'email' | 'displayName' | 'role'> &
-  Partial<PersonDetails>;
+  Partial<PersonDetails & Pick<Member, 'joined'>>;
 
 function writePerson(change: Change, userId: string, grants: string, person: NewPerson): void {
   const {email, role, displayName} = person;
@@ -31,6 +31,7 @@ function writePerson(change: Change, userId: string, grants: string, person: New
     searchName: searchable(displayName),
     phoneHidden: false,
     active: true,
+    joined: person.joined ?? false,
     deactivatedAt: null,
   });
   change.set(profiles, {

@@ -2,6 +2,7 @@ import {
   addPerson,
   deactivatePerson,
   hideMyPhone,
+  joinCompany,
   rehirePerson,
   savePerson,
 } from '../../../domain/access/callables';
@@ -13,6 +14,7 @@ import type {Reader} from '../core/reader';
 import {addPeople} from './addPeople';
 import {handleThenSync} from './handleThenSync';
 import {changeRole, deactivateMember, editPerson, rehireMember} from './membership';
+import {markStale} from './syncAccount';
 
 async function requireUnused(
   read: Reader,
@@ -53,6 +55,12 @@ export const peopleHandlers: Handler[] = [
   handleThenSync(rehirePerson, async (change, call) => {
     await rehireMember(change, call, call.input.memberId);
     return [call.input.memberId];
+  }),
+
+  handleThenSync(joinCompany, async (change, {actor}) => {
+    change.update(members, actor.id, {joined: true});
+    markStale(change, actor);
+    return [actor.id];
   }),
 
   handle(hideMyPhone, async ({change, actor, input: {hidden}}) => {

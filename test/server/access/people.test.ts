@@ -5,7 +5,7 @@ import {
   deactivatePerson,
   hideMyPhone,
   invitePeople,
-  listNewcomers,
+  joinCompany,
   rehirePerson,
   savePerson,
 } from '../../../domain/access/callables';
@@ -46,7 +46,6 @@ test('a person is added once, tidied, and invited by mail that the office never 
   const {memberId} = await company.call(owner, addPerson, person);
   expect(await company.read.get(profiles, memberId)).toMatchObject({transporterId: 'A1-B2'});
   expect(await company.read.get(phones, memberId)).toMatchObject({number: '+13125550142'});
-  expect(await company.call(owner, listNewcomers, {})).toContain(memberId);
   await expect(company.call(owner, addPerson, person)).rejects.toThrow('emailTaken');
   await expect(save(owner, driver, {transporterId: 'a1-b2'})).rejects.toThrow('transporterIdTaken');
 
@@ -58,6 +57,19 @@ test('a person is added once, tidied, and invited by mail that the office never 
   expect(await mailTo(person.email)).toHaveLength(1);
   await invite(now + HOUR);
   expect(await mailTo(person.email)).toHaveLength(2);
+});
+
+test('someone has joined only the companies that they opened', async () => {
+  const other = await createTeam();
+  const added = await other.company.call(other.owner, addPerson, details({email: driver.email}));
+  const joinedThere = async () => (await other.company.read.get(members, added.memberId)).joined;
+  await company.call(driver, joinCompany, {});
+  expect(await joinedThere()).toBe(false);
+
+  await other.company.call(driver, joinCompany, {});
+  expect(await joinedThere()).toBe(true);
+  const account = await company.server.db.doc(`accounts/${driver.uid}`).get();
+  expect(account.get('memberships')).toMatchObject([{joined: true}, {joined: true}]);
 });
 
 test('a manager manages only the roles below their own', async () => {
@@ -96,7 +108,7 @@ test('the last owner stays, even when two remove each other at once', async () =
 test('a demotion holds from the next request on the old token', async () => {
   const caller = await company.callerOf(team.dispatcher);
   const db = await firestoreAs(company, team.dispatcher);
-  const call = {name: 'listNewcomers', orgId: company.orgId, requestId: randomUUID(), input: {}};
+  const call = {name: 'getPoster', orgId: company.orgId, requestId: randomUUID(), input: {}};
   expect(await reads(db, `profiles/${driver.id}`)).toBe(true);
 
   await save(owner, team.dispatcher, {role: 'driver'});

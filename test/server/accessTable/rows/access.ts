@@ -50,6 +50,7 @@ export const accessRows: AccessRows = {
     {callable: callables.renewRecoveryCodes, input: () => ({}), callers: WITH_PINNED_FACTOR},
     {callable: callables.redeemRecoveryCode, callers: PERSONAS},
     {callable: callables.syncMyClaims, callers: SIGNED_IN},
+    {callable: callables.joinCompany, callers: MEMBERS},
     {callable: callables.hideMyPhone, callers: MEMBERS},
     {callable: callables.listNewcomers, callers: STAFF},
     {callable: callables.addPerson, callers: ADMINS},
