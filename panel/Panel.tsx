@@ -13,7 +13,7 @@ import {createI18n} from '../src/i18n/createI18n';
 import {createServices, type Platform} from '../src/services/createServices';
 import FeedbackProvider from './shell/FeedbackProvider';
 import {createPanelTheme, themeVariables} from './shell/theme';
-import {useLanguage} from './shell/usePreferences';
+import {useLanguage} from './hooks/usePreferences';
 import SignInGate from './signIn/SignInGate';
 
 // Only a data router can hold a navigation back. The shell matches the pages.

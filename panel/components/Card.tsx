@@ -8,10 +8,10 @@ interface Props {
 }
 
 const Card = ({title, aside, children}: Props): ReactNode => (
-  <Paper component="section" aria-label={title} withBorder radius="lg" p="lg">
+  <Paper component="section" aria-label={title} withBorder radius="lg" p={{base: 'md', sm: 'lg'}}>
     <Stack>
       {title && (
-        <Group justify="space-between">
+        <Group justify="space-between" gap="xs">
           <Title order={2} size={16} fw={700}>
             {title}
           </Title>

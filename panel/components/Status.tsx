@@ -1,19 +1,21 @@
-import {Badge} from '@mantine/core';
 import type {ReactNode} from 'react';
-import type {Tone} from '../../src/constant/colors';
+import {tintOf, type Tone} from '../../src/constant/colors';
+import classes from './Status.module.css';
 
-const Status = ({label, tone = 'neutral'}: {label: string; tone?: Tone}): ReactNode => (
-  <Badge
-    component="span"
-    variant="light"
-    color={tone}
-    tt="none"
-    fz={12}
-    h={22}
-    miw="fit-content"
-    styles={{label: {overflow: 'visible'}}}>
+interface Props {
+  label: string;
+  tone?: Tone;
+  /** Without the dot, for a name or a value rather than a state. */
+  tag?: boolean;
+}
+
+const Status = ({label, tone = 'neutral', tag}: Props): ReactNode => (
+  <span
+    className={classes.pill}
+    data-tag={tag}
+    style={{color: `var(--${tone})`, background: `var(--${tintOf(tone)})`}}>
     {label}
-  </Badge>
+  </span>
 );
 
 export default Status;

@@ -1,10 +1,7 @@
 import {Center, Image, Skeleton, Text} from '@mantine/core';
 import type {ReactNode} from 'react';
-import {useCompany} from '../../src/context/CompanyContext';
-import {useServices} from '../../src/context/ServicesContext';
-import {useFetched} from '../../src/hooks/data/useFetched';
 import {useErrorText} from '../../src/hooks/useWording';
-import {downloadFile} from '../../src/services/files/openFile';
+import {useStoredFile} from '../hooks/useStoredFile';
 
 /** A photo or a signature from the media store. */
 const StoredImage = ({
@@ -16,10 +13,8 @@ const StoredImage = ({
   label: string;
   height: number;
 }): ReactNode => {
-  const services = useServices();
-  const {org} = useCompany();
   const errorText = useErrorText();
-  const {data: uri, error} = useFetched(`file/${id}`, () => downloadFile(services, org.id, id));
+  const {data: uri, error} = useStoredFile(id);
   if (uri)
     return <Image src={uri} alt={label} h={height} fit="contain" radius="md" bg="var(--paper)" />;
   if (!error) return <Skeleton height={height} />;

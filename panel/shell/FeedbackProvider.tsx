@@ -1,15 +1,31 @@
-import {Text} from '@mantine/core';
-import {modals, ModalsProvider} from '@mantine/modals';
+import {Button, Group, Text} from '@mantine/core';
 import {notifications, Notifications} from '@mantine/notifications';
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FeedbackContext, type Feedback} from '../../src/context/FeedbackContext';
+import {Dialog} from '../components';
 
-/** Above Mantine's own modals, since a form inside one may ask a question. */
-const QUESTION_LAYER = 250;
+type Question = Parameters<Feedback['confirm']>[0] & {answer(agreed: boolean): void};
+
+const QuestionDialog = ({answer, ...words}: Question): ReactNode => {
+  const {t} = useTranslation();
+  return (
+    <Dialog title={words.title} onClose={() => answer(false)}>
+      <Text size="sm">{words.message}</Text>
+      <Group justify="flex-end" gap="sm" mt="lg">
+        <Button data-autofocus variant="default" onClick={() => answer(false)}>
+          {words.cancelLabel ?? t('cancel')}
+        </Button>
+        <Button color={words.destructive ? 'danger' : undefined} onClick={() => answer(true)}>
+          {words.confirmLabel}
+        </Button>
+      </Group>
+    </Dialog>
+  );
+};
 
 const FeedbackProvider = ({children}: {children: ReactNode}): ReactNode => {
-  const {t} = useTranslation();
+  const [[question], setQuestions] = useState<Question[]>([]);
   const feedback = useMemo(
     (): Feedback => ({
       toast: (message, tone = 'success') =>
@@ -20,25 +36,22 @@ const FeedbackProvider = ({children}: {children: ReactNode}): ReactNode => {
           withCloseButton: false,
           autoClose: tone === 'danger' ? 8000 : 4000,
         }),
-      confirm: ({title, message, confirmLabel, cancelLabel, destructive}) =>
-        new Promise(resolve =>
-          modals.openConfirmModal({
-            title,
-            zIndex: QUESTION_LAYER,
-            children: <Text size="sm">{message}</Text>,
-            labels: {confirm: confirmLabel, cancel: cancelLabel ?? t('cancel')},
-            confirmProps: {color: destructive ? 'danger' : undefined},
-            onConfirm: () => resolve(true),
-            onClose: () => resolve(false),
-          }),
-        ),
+      confirm: words =>
+        new Promise(resolve => {
+          function answer(agreed: boolean): void {
+            setQuestions(waiting => waiting.filter(each => each.answer !== answer));
+            resolve(agreed);
+          }
+          setQuestions(waiting => [...waiting, {...words, answer}]);
+        }),
     }),
-    [t],
+    [],
   );
   return (
     <FeedbackContext value={feedback}>
       <Notifications position="bottom-center" />
-      <ModalsProvider>{children}</ModalsProvider>
+      {children}
+      {question && <QuestionDialog {...question} />}
     </FeedbackContext>
   );
 };

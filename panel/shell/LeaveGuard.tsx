@@ -1,8 +1,10 @@
 import {useWindowEvent} from '@mantine/hooks';
 import {useCallback, useEffect, useEffectEvent, useState, type ReactNode} from 'react';
-import {useBlocker, type BlockerFunction} from 'react-router';
+import {useBlocker, type BlockerFunction, type Location} from 'react-router';
 import {useDiscardQuestion} from '../../src/hooks/useConfirmDiscard';
-import {UnsavedFormsContext} from '../components';
+import {UnsavedFormsContext} from '../hooks/useDiscardGuard';
+
+const addressOf = ({pathname, search}: Location): string => pathname + search;
 
 /** Asks before a page with unsaved input is left. A router takes one blocker, so all forms share it. */
 const LeaveGuard = ({children}: {children: ReactNode}): ReactNode => {
@@ -11,7 +13,7 @@ const LeaveGuard = ({children}: {children: ReactNode}): ReactNode => {
 
   const losesInput = useCallback<BlockerFunction>(
     ({currentLocation, nextLocation}) =>
-      forms.size > 0 && currentLocation.pathname !== nextLocation.pathname,
+      forms.size > 0 && addressOf(currentLocation) !== addressOf(nextLocation),
     [forms],
   );
   const blocker = useBlocker(losesInput);

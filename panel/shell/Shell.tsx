@@ -1,6 +1,6 @@
 import {Alert, AppShell, Burger, Button, Group, ScrollArea, Text} from '@mantine/core';
-import {useDisclosure} from '@mantine/hooks';
-import {Suspense, type ReactNode} from 'react';
+import {useDidUpdate, useDisclosure} from '@mantine/hooks';
+import {Suspense, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Navigate, Route, Routes, useLocation} from 'react-router';
 import ErrorBoundary from '../../src/Components/states/ErrorBoundary';
@@ -20,11 +20,16 @@ const Shell = (): ReactNode => {
   const {pathname} = useLocation();
   const [menuOpen, menu] = useDisclosure();
   const landing = pages.find(page => page.link && page.allowed(company));
+  const main = useRef<HTMLElement>(null);
+  useDidUpdate(() => {
+    window.scrollTo(0, 0);
+    main.current?.focus({preventScroll: true});
+  }, [pathname]);
   return (
     <AppShell
       header={{height: 56}}
       navbar={{width: 232, breakpoint: 'sm', collapsed: {mobile: !menuOpen}}}
-      padding="lg">
+      padding={{base: 'md', sm: 'lg'}}>
       <AppShell.Header className="no-print">
         <Button component="a" href="#content" className="skip-link">
           {t('panel.skipToContent')}
@@ -35,6 +40,11 @@ const Shell = (): ReactNode => {
             onClick={menu.toggle}
             hiddenFrom="sm"
             size="sm"
+            w={44}
+            h={44}
+            p={13}
+            mx={-12}
+            aria-expanded={menuOpen}
             aria-label={t('panel.menu')}
           />
           <img src={mark} alt="" width={30} height={30} />
@@ -48,11 +58,11 @@ const Shell = (): ReactNode => {
         </Group>
       </AppShell.Header>
       <AppShell.Navbar className="no-print">
-        <ScrollArea p="xs">
+        <ScrollArea p="xs" visibleFrom={menuOpen ? undefined : 'sm'}>
           <SideBar onChoose={menu.close} />
         </ScrollArea>
       </AppShell.Navbar>
-      <AppShell.Main id="content">
+      <AppShell.Main id="content" ref={main} tabIndex={-1}>
         {!useOnline() && (
           <Alert color="danger" variant="filled" mb="md" py="xs" className="no-print">
             {t('panel.offline')}

@@ -19,9 +19,40 @@
   src: url('../../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
 }
 
+:root {
+  --control-height: 36px;
+  /* Keeps what takes the focus clear of the header, and of a bar pinned below. */
+  scroll-padding-block: 72px 96px;
+}
+
 body {
   background: var(--pageMuted);
+  overflow-wrap: break-word;
   text-rendering: geometricPrecision;
+}
+
+main {
+  outline: none;
+}
+
+/* For a thumb. An iPhone zooms in on a field whose text is under 16 points. */
+@media screen and ((pointer: coarse) or (max-width: 36em)) {
+  :root {
+    --control-height: 44px;
+  }
+  .mantine-Button-root,
+  .mantine-Input-input,
+  .mantine-Menu-item,
+  .mantine-Select-option {
+    min-height: var(--control-height);
+  }
+  .mantine-Input-input {
+    font-size: 16px;
+  }
+  .mantine-Button-label {
+    line-height: 1.15;
+    white-space: normal;
+  }
 }
 
 .mantine-Input-wrapper[data-variant='default']:not([data-error]) {

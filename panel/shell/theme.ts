@@ -19,7 +19,9 @@ const NAMED: Record<string, [ColorRole, ColorRole, ColorRole]> = {
 };
 
 export const createPanelTheme = (closeLabel: string): MantineThemeOverride => {
-  const closable = {closeButtonProps: {'aria-label': closeLabel}};
+  const closable = {
+    closeButtonProps: {'aria-label': closeLabel, size: 'var(--control-height)', iconSize: 22},
+  };
   const titled = {title: {fontWeight: 700, fontSize: 18}};
   return createTheme({
     fontFamily: FONT,
@@ -29,11 +31,13 @@ export const createPanelTheme = (closeLabel: string): MantineThemeOverride => {
       Object.entries(NAMED).map(([name, [fill]]) => [name, colorsTuple(palettes.light[fill])]),
     ),
     defaultRadius: 'md',
-    radius: {md: '10px', lg: '16px'},
+    radius: {md: '12px', lg: '16px'},
     respectReducedMotion: true,
+    cursorType: 'pointer',
     components: {
+      Alert: {defaultProps: {radius: 8}, styles: {root: {border: 0, borderLeft: '4px solid'}}},
       Modal: {
-        defaultProps: {...closable, centered: true, radius: 'lg', padding: 'lg'},
+        defaultProps: {...closable, centered: true, xOffset: 8, radius: 'lg', padding: 'lg'},
         styles: titled,
       },
       Drawer: {defaultProps: {...closable, position: 'right', padding: 'lg'}, styles: titled},

@@ -16,7 +16,8 @@ import {useTwoFactor} from '../../src/hooks/account/useTwoFactor';
 import {useAction} from '../../src/hooks/useAction';
 import {LANGUAGES} from '../../src/i18n/resources';
 import {Status} from '../components';
-import {useActiveOrgId, useLanguage} from '../shell/usePreferences';
+import {useMayLeave} from '../hooks/useDiscardGuard';
+import {useActiveOrgId, useLanguage} from '../hooks/usePreferences';
 
 const SCHEMES = ['auto', 'light', 'dark'] as const;
 
@@ -57,9 +58,10 @@ const AccountMenu = (): ReactNode => {
   const {colorScheme, setColorScheme} = useMantineColorScheme();
   const {on, codesLeft, enrol, renewCodes} = useTwoFactor();
   const changePassword = usePasswordChange('panel');
-  const signOut = useAction(() => session.signOut());
+  const mayLeave = useMayLeave();
+  const signOut = useAction(async () => (await mayLeave()) && session.signOut());
   return (
-    <Menu position="bottom-end" width={320} shadow="md" withInitialFocusPlaceholder={false}>
+    <Menu position="bottom-end" width={304} shadow="md" withInitialFocusPlaceholder={false}>
       <Menu.Target>
         <Button
           variant="subtle"
@@ -102,7 +104,7 @@ const AccountMenu = (): ReactNode => {
               label: `${orgName} · ${t(`common:roles.${role}`)}`,
             }))}
             value={org.id}
-            onChange={chooseOrg}
+            onChange={async orgId => orgId !== org.id && (await mayLeave()) && chooseOrg(orgId)}
           />
         )}
         <Choices

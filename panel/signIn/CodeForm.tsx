@@ -16,8 +16,8 @@ const CodeForm = ({onCode}: {onCode(code: string): Promise<void>}): ReactNode =>
         length={TOTP_DIGITS}
         type="number"
         size="lg"
-        gap={8}
-        mx="auto"
+        gap={6}
+        styles={{pinInput: {flex: 1, width: 0}, input: {padding: 0, fontSize: 20, fontWeight: 700}}}
         placeholder=""
         ariaLabel={t('twoFactor.code')}
         value={code}

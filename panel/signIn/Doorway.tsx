@@ -31,7 +31,7 @@ const Doorway = ({title, summary, children}: Props): ReactNode => {
             Vanward
           </Text>
         </Group>
-        <Paper withBorder radius={24} p="xl">
+        <Paper withBorder radius={24} p={{base: 'lg', xs: 'xl'}}>
           <Stack>
             <div>
               <Title order={1} size={24}>

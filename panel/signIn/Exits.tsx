@@ -5,7 +5,7 @@ import {useServices} from '../../src/context/ServicesContext';
 import {useAction} from '../../src/hooks/useAction';
 import {useObserved} from '../../src/hooks/useObserved';
 import {canGoBack} from '../../src/services/account/prompt';
-import {useLanguage} from '../shell/usePreferences';
+import {useLanguage} from '../hooks/usePreferences';
 
 const Exits = ({onSwitch}: {onSwitch?(): void}): ReactNode => {
   const {t} = useTranslation(['access', 'common', 'settings']);
@@ -21,7 +21,7 @@ const Exits = ({onSwitch}: {onSwitch?(): void}): ReactNode => {
     </Button>
   );
   return (
-    <Group justify="center" gap="xs">
+    <Group justify="center" gap="xs" className="no-print">
       {canGoBack(prompt, signedIn) && exit(t('common:back'), () => session.prompt.set(null))}
       {!prompt && onSwitch && exit(t('settings:switchCompany'), onSwitch)}
       {!prompt && signedIn && exit(t('signOut.label'), signOut.run)}

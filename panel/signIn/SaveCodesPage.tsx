@@ -1,9 +1,9 @@
 import {Alert, Button, SimpleGrid, Text} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoPrintOutline} from 'react-icons/io5';
 import {useServices} from '../../src/context/ServicesContext';
 import {useSecret} from '../../src/hooks/account/useSecret';
+import {PrintButton} from '../components';
 import Awaited from './Awaited';
 import CopyText from './CopyText';
 import Doorway from './Doorway';
@@ -23,7 +23,8 @@ const SaveCodesPage = ({issue}: {issue(): Promise<string[]>}): ReactNode => {
                 role="listitem"
                 ff="monospace"
                 fw={600}
-                lts={1}
+                fz={{base: 14, xs: 16}}
+                lts={{xs: 1}}
                 ta="center"
                 py={8}
                 bdrs={8}
@@ -35,14 +36,9 @@ const SaveCodesPage = ({issue}: {issue(): Promise<string[]>}): ReactNode => {
           <Alert color="caution" role="note">
             {t('codes.once')}
           </Alert>
-          <SimpleGrid cols={2} spacing={8} className="no-print">
+          <SimpleGrid cols={{base: 1, xs: 2}} spacing={8} className="no-print">
             <CopyText label={t('codes.copy')} text={codes.join('\n')} />
-            <Button
-              variant="default"
-              leftSection={<IoPrintOutline aria-hidden />}
-              onClick={() => window.print()}>
-              {t('common:print')}
-            </Button>
+            <PrintButton variant="default" />
           </SimpleGrid>
         </>
       ) : (

@@ -172,7 +172,7 @@ test('an open app follows permissions, a second company and a deactivation @acce
   await expect(phone.getByText('CX12')).toHaveCount(0);
   await expect.poll(routeIsSaved).toBe(false);
 
-  await panel.text('Deactivated 1').click();
+  await panel.text('Deactivated (1)').click();
   await panel.button('More for Rita Ruiz').click();
   await panel.getByRole('menuitem', {name: 'Rehire'}).click();
   await panel.answer('Rehire');
@@ -183,7 +183,8 @@ test('an open app follows permissions, a second company and a deactivation @acce
   await expect(phone.text('No shift today')).toBeVisible();
 
   await panel.getByRole('link', {name: 'Audit log'}).click();
-  await panel.getByLabel('Who').selectOption({label: 'Olga Owens'});
+  await panel.getByRole('combobox', {name: 'Who'}).fill('olga');
+  await panel.keyboard.press('Enter');
   await expect(panel.getByRole('row', {name: 'Deactivated Rita Ruiz'})).toBeVisible();
   await expect(panel.text('Set Dispatch to “No access” for the Driver role')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import {hashOf} from '../../domain/core/text';
 import {files} from '../../domain/files/records';
 import {receipts} from '../../domain/receipts/records';
 import {expect, test} from './support/fixtures';
+import {sheetsPrinted} from './support/sheetsPrinted';
 import {turnOnBiometrics} from './support/signIn';
 
 async function drawAndSign(phone) {
@@ -156,9 +157,11 @@ test('a PDF goes from the panel to a signed, printable record, and reads offline
     )
     .toBe(true);
   await panel.getByRole('link', {name: 'Record', exact: true}).click();
-  await expect(panel.button('Print')).toBeVisible();
+  await expect(panel.button('Print')).toBeEnabled();
   await panel.emulateMedia({media: 'print'});
   await expect(panel.getByAltText('Signature of Rita Ruiz')).toBeVisible();
   await expect(panel.getByRole('row', {name: /SHA-256/})).toContainText(hashOf(pdf).slice(0, 8));
+  await expect(panel.getByAltText('Page 1 of 1')).toBeVisible();
   await expect(panel.getByRole('button')).toHaveCount(0);
+  expect(await sheetsPrinted(panel)).toBe(2);
 });

@@ -89,6 +89,13 @@ test('bad files change nothing, and a match or a deactivation waits to be confir
   const [roster] = await dropFiles(panel, {'roster.csv': csvOf(rosterAt(randomUUID()))});
   await expect(roster.getByRole('row', {name: /Lee Gone/})).toContainText('stays active');
   await roster.getByLabel('Deactivate Lee Gone').check();
+  for (const wayOut of [
+    panel.getByRole('link', {name: 'Routes', exact: true}),
+    roster.getByRole('button', {name: 'roster.csv'}),
+  ]) {
+    await wayOut.click();
+    await panel.answer('Keep editing');
+  }
   await roster.getByRole('button', {name: 'Import roster'}).click();
   await expect(roster.getByRole('status')).toContainText('1 new, 2 changed');
   expect((await read.get(members, lee.id)).active).toBe(false);

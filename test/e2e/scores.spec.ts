@@ -93,7 +93,7 @@ test('an owner links a driver, sorts the team, sets a target, awards a badge and
   await owner.openTab('Work');
   await owner.button('Team standing').click();
   await expect(fact(owner, 'Silver: 1')).toBeVisible();
-  await owner.openTab('Fell 1');
+  await owner.openTab('Fell (1)');
   await expect(owner.text('Rita Ruiz')).toBeHidden();
   await owner.button(/Carl Chen/).click();
   await owner.button('Award a badge').last().click();

@@ -6,6 +6,7 @@ import {getPoster} from '../../domain/timeclock/callables';
 import {punches} from '../../domain/timeclock/punches';
 import {punchDay} from '../support/punching';
 import {expect, test} from './support/fixtures';
+import {sheetsPrinted} from './support/sheetsPrinted';
 
 const work = async ({company, owner}, person, date, times) =>
   punchDay(company, person, {date, code: (await company.call(owner, getPoster, {})).value}, times);
@@ -157,6 +158,7 @@ test('@timeclock a poster replaced while the phone was offline', async ({
   await panel.button('Replace the code').click();
   await panel.answer('Replace the code');
   await expect(panel.text('Code 2 ·')).toBeVisible();
+  for (const landscape of [false, true]) expect(await sheetsPrinted(panel, {landscape})).toBe(1);
 
   await phone.button('Clock in').click();
   await phone.button('The station poster').click();

@@ -1,4 +1,4 @@
-import {Button, Group, NativeSelect, Text, TextInput} from '@mantine/core';
+import {Button, Group, NativeSelect, TextInput} from '@mantine/core';
 import {useState, type ChangeEvent, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoReceiptOutline} from 'react-icons/io5';
@@ -6,12 +6,20 @@ import {auditQuery, type AuditFilter} from '../../../domain/audit/query';
 import type {AuditEntry} from '../../../domain/audit/records';
 import {compareText} from '../../../domain/core/text';
 import {useCompany} from '../../../src/context/CompanyContext';
-import {useMembers} from '../../../src/hooks/data/useDirectory';
 import {usePagedList} from '../../../src/hooks/data/usePagedList';
 import {useFormat} from '../../../src/hooks/useFormat';
 import {useWording} from '../../../src/hooks/useWording';
 import {resources} from '../../../src/i18n/resources';
-import {DataTable, Empty, Loaded, Page, Status, type Column} from '../../components';
+import {
+  DataTable,
+  Empty,
+  Loaded,
+  MemberPicker,
+  Page,
+  Status,
+  TwoLines,
+  type Column,
+} from '../../components';
 
 const PAGE_SIZE = 50;
 const AUDITED_AREAS = Object.entries(resources.en)
@@ -19,11 +27,10 @@ const AUDITED_AREAS = Object.entries(resources.en)
   .map(([area]) => area);
 
 const AuditPage = (): ReactNode => {
-  const {t} = useTranslation(['company', 'common']);
-  const {org, can} = useCompany();
+  const {t} = useTranslation('company');
+  const {org} = useCompany();
   const wording = useWording();
   const format = useFormat();
-  const members = useMembers(can('readOwn', 'members')).data ?? [];
   const [filter, setFilter] = useState<AuditFilter>({});
   const entries = usePagedList(auditQuery(filter, org.timezone), PAGE_SIZE);
   const filtered = Object.values(filter).some(Boolean);
@@ -34,10 +41,6 @@ const AuditPage = (): ReactNode => {
     onChange: ({target}: ChangeEvent<HTMLInputElement | HTMLSelectElement>) =>
       setFilter({...filter, [name]: target.value}),
   });
-  const people = (drivers: boolean): {value: string; label: string}[] =>
-    members
-      .filter(({role}) => (role === 'driver') === drivers)
-      .map(({id, displayName}) => ({value: id, label: displayName}));
   const areas = AUDITED_AREAS.map(value => ({value, label: areaName(value)}));
 
   const columns: Column<AuditEntry>[] = [
@@ -45,33 +48,32 @@ const AuditPage = (): ReactNode => {
     {
       title: t('log.actorId'),
       width: 200,
-      cell: ({actorName}) => (
-        <Text size="sm" fw={600}>
-          {actorName}
-        </Text>
-      ),
+      cell: ({actorName}) => <TwoLines main={actorName} />,
     },
     {title: t('log.what'), cell: ({action, params}) => wording(action, params)},
-    {title: t('log.area'), width: 190, cell: ({area}) => <Status label={areaName(area)} />},
+    {title: t('log.area'), width: 190, cell: ({area}) => <Status tag label={areaName(area)} />},
   ];
   return (
     <Page title={t('titles.audit')} summary={t('log.summary')}>
-      <Group gap="sm" align="flex-end">
-        <NativeSelect
-          {...bind('actorId')}
-          w={220}
-          data={[{value: '', label: t('log.anyone')}, ...people(false), ...people(true)]}
+      <Group gap="sm" align="flex-end" maw={980}>
+        <MemberPicker
+          clearable
+          flex="3 1 200px"
+          label={t('log.actorId')}
+          placeholder={t('log.anyone')}
+          value={filter.actorId ?? null}
+          onChange={actorId => setFilter({...filter, actorId: actorId ?? undefined})}
         />
         <NativeSelect
           {...bind('area')}
-          w={220}
+          flex="3 1 200px"
           data={[
             {value: '', label: t('log.anyArea')},
             ...areas.sort((a, b) => compareText(a.label, b.label)),
           ]}
         />
-        <TextInput {...bind('from')} type="date" />
-        <TextInput {...bind('to')} type="date" />
+        <TextInput {...bind('from')} type="date" flex="1 1 160px" />
+        <TextInput {...bind('to')} type="date" flex="1 1 160px" />
         {filtered && (
           <Button variant="subtle" onClick={() => setFilter({})}>
             {t('log.clear')}
@@ -84,7 +86,9 @@ const AuditPage = (): ReactNode => {
             label={t('titles.audit')}
             columns={columns}
             rows={rows}
-            pageSize={8 * PAGE_SIZE}
+            pageSize={PAGE_SIZE}
+            view={JSON.stringify(filter)}
+            loadMore={entries.loadMore}
             empty={
               <Empty
                 Icon={IoReceiptOutline}
@@ -95,11 +99,6 @@ const AuditPage = (): ReactNode => {
           />
         )}
       </Loaded>
-      {entries.loadMore && (
-        <Button variant="default" mx="auto" onClick={entries.loadMore}>
-          {t('common:loadMore')}
-        </Button>
-      )}
     </Page>
   );
 };

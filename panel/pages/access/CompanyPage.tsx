@@ -11,7 +11,9 @@ import {useFormat} from '../../../src/hooks/useFormat';
 import {useNow} from '../../../src/hooks/useNow';
 import {useSchemaForm} from '../../../src/hooks/useSchemaForm';
 import {formatPhone} from '../../../src/i18n/format';
-import {Card, Form, FormText, FormValue, Page, useUnsaved} from '../../components';
+import {Card, Form, FormText, FormValue, Page} from '../../components';
+import {useUnsaved} from '../../hooks/useDiscardGuard';
+import {useFollowSaved} from '../../hooks/useFollowSaved';
 
 const WEEKDAYS = ['0', '1', '2', '3', '4', '5', '6'] as const;
 const US_ZONES = [
@@ -42,9 +44,11 @@ const CompanyPage = (): ReactNode => {
   const call = useCall();
   const format = useFormat();
   const now = useNow();
-  const form = useSchemaForm(companySchema, asShown(detailsOf(org)));
+  const saved = asShown(detailsOf(org));
+  const form = useSchemaForm(companySchema, saved);
   const {control} = form;
   useUnsaved(form.formState.isDirty);
+  useFollowSaved(form, saved);
   const editable = can('writeAll', 'company');
   const worded = (name: keyof CompanyDetails): {label: string; description: string} => ({
     label: t(`details.${name}`),
@@ -65,7 +69,7 @@ const CompanyPage = (): ReactNode => {
   }
 
   const fields = (
-    <Fieldset variant="unstyled" disabled={!editable}>
+    <Fieldset variant="unstyled" m={0} miw={0} disabled={!editable}>
       <Stack>
         <Card title={t('stationCard')}>
           <FormText control={control} name="name" {...worded('name')} />

@@ -12,9 +12,10 @@ import {useDocument, useEdition} from '../../../src/hooks/documents/useDocuments
 import {useAction} from '../../../src/hooks/useAction';
 import {useFormat} from '../../../src/hooks/useFormat';
 import {Card, Loaded, Page} from '../../components';
-import EditionContent from './EditionContent';
-import PublishModal from './PublishModal';
-import SignersTable from './SignersTable';
+import EditionPdf from './components/EditionPdf';
+import EditionText from './components/EditionText';
+import PublishDialog from './components/PublishDialog';
+import SignersTable from './components/SignersTable';
 
 const Versions = ({document}: {document: CompanyDocument}): ReactNode => {
   const {t} = useTranslation('documents');
@@ -41,6 +42,7 @@ const Versions = ({document}: {document: CompanyDocument}): ReactNode => {
   return (
     <Page
       title={title}
+      back={{label: t('titles.list'), to: '/documents'}}
       summary={archived ? `${t('panel.archived')}. ${t('panel.archiveDetail')}` : undefined}
       actions={
         <>
@@ -72,7 +74,16 @@ const Versions = ({document}: {document: CompanyDocument}): ReactNode => {
             <SimpleGrid cols={{base: 1, lg: 2}} spacing="lg" style={{alignItems: 'start'}}>
               <Card
                 title={`${t('version', {version: edition.version})} · ${format.moment(edition.publishedAt)}`}>
-                <EditionContent edition={edition} />
+                {edition.fileId ? (
+                  <EditionPdf
+                    key={edition.fileId}
+                    edition={edition}
+                    fileId={edition.fileId}
+                    mostPages={1}
+                  />
+                ) : (
+                  <EditionText edition={edition} />
+                )}
               </Card>
               <SignersTable document={document} edition={edition} />
             </SimpleGrid>
@@ -80,7 +91,7 @@ const Versions = ({document}: {document: CompanyDocument}): ReactNode => {
         }
       </Loaded>
       {publishing && (
-        <PublishModal
+        <PublishDialog
           document={document}
           onClose={() => {
             publish.close();

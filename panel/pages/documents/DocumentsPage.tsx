@@ -9,8 +9,11 @@ import {useCompany} from '../../../src/context/CompanyContext';
 import {useDocuments} from '../../../src/hooks/documents/useDocuments';
 import {useFormat} from '../../../src/hooks/useFormat';
 import {DataTable, Empty, Loaded, Page, Status, type Column} from '../../components';
-import PublishModal from './PublishModal';
-import {useSigners} from './useSigners';
+import PublishDialog from './components/PublishDialog';
+import {useSigners} from './hooks/useSigners';
+
+/** Each row shown reads its document's receipts. */
+const ROWS_COUNTED = 10;
 
 const Completion = ({document}: {document: CompanyDocument}): ReactNode => {
   const signers = useSigners(document.id, document.version).data;
@@ -76,6 +79,7 @@ const DocumentsPage = (): ReactNode => {
             label={t('titles.list')}
             columns={columns}
             rows={rows}
+            pageSize={ROWS_COUNTED}
             empty={
               <Empty
                 Icon={IoDocumentTextOutline}
@@ -86,7 +90,7 @@ const DocumentsPage = (): ReactNode => {
           />
         )}
       </Loaded>
-      {publishing && <PublishModal onClose={publish.close} />}
+      {publishing && <PublishDialog onClose={publish.close} />}
     </Page>
   );
 };

@@ -1,4 +1,4 @@
-import {Anchor, Button, Select} from '@mantine/core';
+import {Anchor, Box} from '@mantine/core';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoCameraOutline} from 'react-icons/io5';
@@ -7,24 +7,37 @@ import {damages, type Damage} from '../../../domain/fleet/damage';
 import {useVehicles} from '../../../src/hooks/data/useDirectory';
 import {usePagedList} from '../../../src/hooks/data/usePagedList';
 import {useFormat} from '../../../src/hooks/useFormat';
-import {DataTable, Empty, Loaded, Page, Status, type Column} from '../../components';
+import {DataTable, Empty, Loaded, Page, Picker, Status, type Column} from '../../components';
 import VanFigure from './components/VanFigure';
 
+const PAGE_SIZE = 20;
+
 const DamagePage = (): ReactNode => {
-  const {t} = useTranslation(['fleet', 'inspection', 'common']);
+  const {t} = useTranslation(['fleet', 'inspection']);
   const format = useFormat();
   const vans = useVehicles();
   const options = useMemo(() => vans.data?.map(({id, label}) => ({value: id, label})), [vans.data]);
   const [vehicleId, setVehicleId] = useState<string | null>(null);
-  const list = usePagedList({
-    collection: damages,
-    where: vehicleId ? [['vehicleId', '==', vehicleId]] : [],
-    orderBy: [['reportedAt', 'desc']],
-  });
+  const list = usePagedList(
+    {
+      collection: damages,
+      where: vehicleId ? [['vehicleId', '==', vehicleId]] : [],
+      orderBy: [['reportedAt', 'desc']],
+    },
+    PAGE_SIZE,
+  );
 
   const columns: Column<Damage>[] = [
     {title: t('fields.van'), cell: damage => <b>{vans.byId.get(damage.vehicleId)?.label}</b>},
-    {title: t('claim.where'), width: 130, cell: damage => <VanFigure spot={damage} />},
+    {
+      title: t('claim.where'),
+      width: 130,
+      cell: damage => (
+        <Box w={106}>
+          <VanFigure spot={damage} />
+        </Box>
+      ),
+    },
     {
       title: t('claim.what'),
       cell: ({id, note}) => (
@@ -51,10 +64,8 @@ const DamagePage = (): ReactNode => {
       title={t('titles.damage')}
       summary={t('claim.listSummary')}
       actions={
-        <Select
-          searchable
+        <Picker
           clearable
-          limit={50}
           aria-label={t('fields.van')}
           placeholder={t('claim.allVans')}
           data={options}
@@ -68,6 +79,9 @@ const DamagePage = (): ReactNode => {
             label={t('titles.damage')}
             rows={rows}
             columns={columns}
+            pageSize={PAGE_SIZE}
+            view={vehicleId ?? ''}
+            loadMore={list.loadMore}
             empty={
               <Empty
                 Icon={IoCameraOutline}
@@ -78,11 +92,6 @@ const DamagePage = (): ReactNode => {
           />
         )}
       </Loaded>
-      {list.loadMore && (
-        <Button variant="light" mx="auto" onClick={list.loadMore}>
-          {t('common:loadMore')}
-        </Button>
-      )}
     </Page>
   );
 };

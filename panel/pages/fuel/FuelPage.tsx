@@ -1,5 +1,4 @@
 import {Button} from '@mantine/core';
-import {useFocusReturn} from '@mantine/hooks';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd} from 'react-icons/io5';
@@ -7,14 +6,13 @@ import type {FuelStation} from '../../../domain/fuel/stations';
 import {useCompany} from '../../../src/context/CompanyContext';
 import {useStations} from '../../../src/hooks/fuel/useStations';
 import {Loaded, Page} from '../../components';
-import StationDialog from './StationDialog';
-import StationTable from './StationTable';
+import StationDialog from './components/StationDialog';
+import StationTable from './components/StationTable';
 
 const FuelPage = (): ReactNode => {
   const {t} = useTranslation('fuel');
   const edits = useCompany().can('writeAll', 'fuel');
   const [editing, setEditing] = useState<{station?: FuelStation}>();
-  useFocusReturn({opened: editing !== undefined});
   const open = (station?: FuelStation): void => setEditing({station});
   return (
     <Page
@@ -22,7 +20,7 @@ const FuelPage = (): ReactNode => {
       summary={t('panel.summary')}
       actions={
         edits && (
-          <Button leftSection={<IoAdd />} onClick={() => open()}>
+          <Button leftSection={<IoAdd aria-hidden />} onClick={() => open()}>
             {t('panel.add')}
           </Button>
         )

@@ -3,17 +3,19 @@ import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAction} from '../../../src/hooks/useAction';
 import {Page} from '../../components';
+import {useUnsaved} from '../../hooks/useDiscardGuard';
 import DropArea from './components/DropArea';
 import FileCard from './components/FileCard';
+import type {StartImport} from './components/FileContext';
 import FileGuide from './components/FileGuide';
-import type {StartImport} from './FileContext';
-import {useDroppedFiles} from './useDroppedFiles';
+import {useDroppedFiles} from './hooks/useDroppedFiles';
 
 const ImportPage = (): ReactNode => {
   const {t} = useTranslation('imports');
   const {files, opening, add, remove, finish} = useDroppedFiles();
   const ready = useRef(new Map<string, StartImport>());
   const [readyCount, setReadyCount] = useState(0);
+  useUnsaved(readyCount > 0);
 
   const offer = useCallback((id: string, start: StartImport | null) => {
     if (start) ready.current.set(id, start);

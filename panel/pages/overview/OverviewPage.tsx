@@ -5,9 +5,9 @@ import {RESOURCES} from '../../../domain/access/permissions';
 import {useCompany} from '../../../src/context/CompanyContext';
 import {useFormat} from '../../../src/hooks/useFormat';
 import {Card, Empty, Loaded, Page} from '../../components';
-import Glance from './Glance';
-import SetUpChecklist from './SetUpChecklist';
-import {useSetUp} from './useSetUp';
+import Glance from './components/Glance';
+import SetUpChecklist from './components/SetUpChecklist';
+import {useSetUp} from './hooks/useSetUp';
 
 const SET_UP = ['company', 'members', 'fleet', 'dispatch'] as const;
 

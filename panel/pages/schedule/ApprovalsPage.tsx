@@ -1,4 +1,4 @@
-import {Button, SegmentedControl, SimpleGrid} from '@mantine/core';
+import {Button, SimpleGrid} from '@mantine/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoCheckmarkDoneOutline} from 'react-icons/io5';
@@ -7,9 +7,10 @@ import {
   useApprovals,
   type ApprovalView,
 } from '../../../src/hooks/schedule/useApprovals';
-import {Card, Empty, Loaded, Page, useUnsaved} from '../../components';
-import LeaveTable from './LeaveTable';
-import PendingRequest from './PendingRequest';
+import {Card, Empty, Filters, Loaded, Page} from '../../components';
+import {useUnsaved} from '../../hooks/useDiscardGuard';
+import LeaveTable from './components/LeaveTable';
+import PendingRequest from './components/PendingRequest';
 
 /** Each card shown looks up that person's shifts. */
 const CARDS_AT_A_TIME = 12;
@@ -23,22 +24,16 @@ const ApprovalsPage = (): ReactNode => {
   const [notes, setNotes] = useState<Record<string, string>>({});
   useUnsaved(source.data?.pending.some(({id}) => notes[id]) ?? false);
   return (
-    <Page
-      title={t('titles.approvals')}
-      summary={t('approvals.summary')}
-      actions={
-        <SegmentedControl<ApprovalView>
-          aria-label={t('titles.approvals')}
-          color="brand"
-          bg="var(--card)"
-          value={view}
-          onChange={setView}
-          data={APPROVAL_VIEWS.map(value => ({
-            value,
-            label: t(`approvals.${value}.tab`, {total: source.data?.[value].length ?? '…'}),
-          }))}
-        />
-      }>
+    <Page title={t('titles.approvals')} summary={t('approvals.summary')}>
+      <Filters
+        label={t('titles.approvals')}
+        options={APPROVAL_VIEWS.map(value => ({
+          value,
+          label: t(`approvals.${value}.tab`, {total: source.data?.[value].length ?? '…'}),
+        }))}
+        value={view}
+        onChange={setView}
+      />
       <Loaded source={source}>
         {approvals => {
           const requests = approvals[view];

@@ -1,27 +1,24 @@
 import {Button} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoCloudUploadOutline, IoCopyOutline} from 'react-icons/io5';
-import {Link, useSearchParams} from 'react-router';
-import {day} from '../../../domain/core/fields';
-import {weekStartOf} from '../../../domain/core/time';
+import {IoCopyOutline} from 'react-icons/io5';
 import {copyLastWeek} from '../../../domain/schedule/callables';
 import {useCompany} from '../../../src/context/CompanyContext';
 import {useFeedback} from '../../../src/context/FeedbackContext';
 import {useCall} from '../../../src/hooks/data/useCall';
 import {useAction} from '../../../src/hooks/useAction';
-import {Page, WeekPicker} from '../../components';
-import DraftBar from './DraftBar';
-import {useWeekPlan} from './useWeekPlan';
-import WeekGrid from './WeekGrid';
+import {ImportButton, Page, WeekPicker} from '../../components';
+import {useShownWeek} from '../../hooks/useShownDate';
+import DraftBar from './components/DraftBar';
+import WeekGrid from './components/WeekGrid';
+import {useWeekPlan} from './hooks/useWeekPlan';
 
 const SchedulePage = (): ReactNode => {
   const {t} = useTranslation('schedule');
-  const {org, today, can} = useCompany();
+  const {can} = useCompany();
   const {toast} = useFeedback();
   const call = useCall();
-  const [params, setParams] = useSearchParams();
-  const weekStart = weekStartOf(day.catch(today).parse(params.get('week')), org.weekStart);
+  const [weekStart, showWeek] = useShownWeek();
   const week = useWeekPlan(weekStart);
   const plans = can('writeAll', 'schedule');
   const copy = useAction(async () => {
@@ -35,16 +32,10 @@ const SchedulePage = (): ReactNode => {
       actions={
         plans && (
           <>
-            <Button
-              component={Link}
-              to="/import"
-              variant="default"
-              leftSection={<IoCloudUploadOutline />}>
-              {t('builder.import')}
-            </Button>
+            <ImportButton label={t('builder.import')} />
             <Button
               variant="default"
-              leftSection={<IoCopyOutline />}
+              leftSection={<IoCopyOutline aria-hidden />}
               loading={copy.busy}
               onClick={copy.run}>
               {t('builder.copy')}
@@ -53,10 +44,7 @@ const SchedulePage = (): ReactNode => {
         )
       }>
       {plans && <DraftBar key={weekStart} weekStart={weekStart} week={week.data} />}
-      <WeekGrid
-        source={week}
-        picker={<WeekPicker value={weekStart} onChange={next => setParams({week: next})} />}
-      />
+      <WeekGrid source={week} picker={<WeekPicker value={weekStart} onChange={showWeek} />} />
     </Page>
   );
 };

@@ -1,11 +1,12 @@
 import {Button, Tabs} from '@mantine/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {IoAdd} from 'react-icons/io5';
 import type {CoachingDraft} from '../../../domain/scores/callables';
 import {useCompany} from '../../../src/context/CompanyContext';
 import {Page} from '../../components';
-import Composer from './components/Composer';
 import NeedsTable from './components/NeedsTable';
+import NoteDialog from './components/NoteDialog';
 import SentTable from './components/SentTable';
 
 const CoachingPage = (): ReactNode => {
@@ -18,8 +19,18 @@ const CoachingPage = (): ReactNode => {
     <Page
       title={t('titles.coaching')}
       summary={t('coaching.summary')}
-      actions={coaches && <Button onClick={() => setDraft({})}>{t('coaching.write')}</Button>}>
-      <Tabs defaultValue={seesNeeds ? 'needs' : 'sent'} keepMounted={false}>
+      actions={
+        coaches && (
+          <Button leftSection={<IoAdd aria-hidden />} onClick={() => setDraft({})}>
+            {t('coaching.write')}
+          </Button>
+        )
+      }>
+      <Tabs
+        color="accent"
+        styles={{tab: {minHeight: 44, fontWeight: 600}}}
+        defaultValue={seesNeeds ? 'needs' : 'sent'}
+        keepMounted={false}>
         <Tabs.List mb="md">
           {seesNeeds && <Tabs.Tab value="needs">{t('coaching.needs')}</Tabs.Tab>}
           <Tabs.Tab value="sent">{t('coaching.sent')}</Tabs.Tab>
@@ -31,7 +42,7 @@ const CoachingPage = (): ReactNode => {
           <SentTable />
         </Tabs.Panel>
       </Tabs>
-      {draft && <Composer draft={draft} onClose={() => setDraft(undefined)} />}
+      {draft && <NoteDialog draft={draft} onClose={() => setDraft(undefined)} />}
     </Page>
   );
 };

@@ -1,7 +1,6 @@
-import {Button, Group} from '@mantine/core';
+import {Button} from '@mantine/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Link} from 'react-router';
 import {clearScoreTarget} from '../../../domain/scores/callables';
 import {goalsOf, targetText, type Goal} from '../../../domain/scores/metrics';
 import {useCompany} from '../../../src/context/CompanyContext';
@@ -12,7 +11,7 @@ import {useAction} from '../../../src/hooks/useAction';
 import {combine} from '../../../src/lib/loadable';
 import {DataTable, Page, Status, type Column} from '../../components';
 import NoWeeks from './components/NoWeeks';
-import TargetForm from './components/TargetForm';
+import TargetDialog from './components/TargetDialog';
 
 const TargetsPage = (): ReactNode => {
   const {t} = useTranslation(['scores', 'common']);
@@ -34,11 +33,11 @@ const TargetsPage = (): ReactNode => {
 
   const actions: Column<Goal> = {
     title: t('common:edit'),
-    heading: null,
+    actions: true,
     cell: goal => (
-      <Group gap="xs" justify="flex-end">
+      <>
         {goal.source === 'byHand' && (
-          <Button variant="subtle" onClick={() => void clear.run(goal.label)}>
+          <Button variant="subtle" mr="xs" onClick={() => void clear.run(goal.label)}>
             {t('targets.clear')}
           </Button>
         )}
@@ -48,7 +47,7 @@ const TargetsPage = (): ReactNode => {
           onClick={() => setEditing(goal)}>
           {t('targets.set')}
         </Button>
-      </Group>
+      </>
     ),
   };
 
@@ -56,11 +55,7 @@ const TargetsPage = (): ReactNode => {
     <Page
       title={t('titles.targets')}
       summary={t('targets.summary')}
-      actions={
-        <Button component={Link} to="/standing" variant="default">
-          {t('targets.back')}
-        </Button>
-      }>
+      back={{label: t('titles.standing'), to: '/standing'}}>
       {week ? (
         <DataTable<Goal & {id: string}>
           label={t('titles.targets')}
@@ -85,7 +80,7 @@ const TargetsPage = (): ReactNode => {
       ) : (
         <NoWeeks weeks={source} />
       )}
-      {editing && <TargetForm goal={editing} onClose={() => setEditing(undefined)} />}
+      {editing && <TargetDialog goal={editing} onClose={() => setEditing(undefined)} />}
     </Page>
   );
 };

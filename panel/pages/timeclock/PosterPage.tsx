@@ -1,7 +1,6 @@
 import {Box, Button} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoPrintOutline} from 'react-icons/io5';
 import {getPoster, replaceStationCode} from '../../../domain/timeclock/callables';
 import {stationCodeHashes} from '../../../domain/timeclock/stationCode';
 import {useCompany} from '../../../src/context/CompanyContext';
@@ -10,11 +9,11 @@ import {useCall} from '../../../src/hooks/data/useCall';
 import {useFetched} from '../../../src/hooks/data/useFetched';
 import {useRecord} from '../../../src/hooks/data/useRecord';
 import {useAction} from '../../../src/hooks/useAction';
-import {Loaded, Page} from '../../components';
-import PosterSheet from './PosterSheet';
+import {Loaded, Page, PrintButton} from '../../components';
+import PosterSheet from './components/PosterSheet';
 
 const PosterPage = (): ReactNode => {
-  const {t} = useTranslation(['timeclock', 'common']);
+  const {t} = useTranslation('timeclock');
   const {confirm, toast} = useFeedback();
   const call = useCall();
   // Follows the hash, so that nobody prints a code that a colleague has just replaced.
@@ -38,12 +37,7 @@ const PosterPage = (): ReactNode => {
       <Button variant="default" loading={replace.busy} onClick={() => replace.run()}>
         {t('poster.replace')}
       </Button>
-      <Button
-        leftSection={<IoPrintOutline />}
-        disabled={!poster.data}
-        onClick={() => window.print()}>
-        {t('common:print')}
-      </Button>
+      <PrintButton disabled={!poster.data} />
     </>
   );
   return (

@@ -1,25 +1,24 @@
-import {Button, Group, Text, TextInput} from '@mantine/core';
+import {Button, Text} from '@mantine/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoAdd, IoSearchOutline, IoTimeOutline} from 'react-icons/io5';
-import {matchesSearch} from '../../../domain/core/text';
-import {weekStartOf} from '../../../domain/core/time';
+import {IoAdd, IoTimeOutline} from 'react-icons/io5';
 import {lastDayOf} from '../../../domain/timeclock/timecards';
 import {useCompany} from '../../../src/context/CompanyContext';
-import {Empty, Loaded, Page, WeekPicker} from '../../components';
-import PunchModal from './PunchModal';
-import ExportMenu from './ExportMenu';
-import OtherWeeks from './OtherWeeks';
-import TimecardDrawer from './TimecardDrawer';
-import {useApprove} from './useApprove';
-import {useWeekRows} from './useWeekRows';
-import WeekFigures from './WeekFigures';
-import WeekTable from './WeekTable';
+import {Card, Empty, Loaded, Page, SearchField, Toolbar, WeekPicker} from '../../components';
+import {useShownWeek} from '../../hooks/useShownDate';
+import ExportMenu from './components/ExportMenu';
+import OtherWeeks from './components/OtherWeeks';
+import PunchDialog from './components/PunchDialog';
+import TimecardDrawer from './components/TimecardDrawer';
+import WeekFigures from './components/WeekFigures';
+import WeekTable from './components/WeekTable';
+import {useApprove} from './hooks/useApprove';
+import {useWeekRows} from './hooks/useWeekRows';
 
 const TimecardsPage = (): ReactNode => {
   const {t} = useTranslation(['timeclock', 'common']);
-  const {org, today, can} = useCompany();
-  const [weekStart, setWeekStart] = useState(weekStartOf(today, org.weekStart));
+  const {today, can} = useCompany();
+  const [weekStart, showWeek] = useShownWeek();
   const [search, setSearch] = useState('');
   const [openId, setOpenId] = useState<string>();
   const [adding, setAdding] = useState(false);
@@ -34,7 +33,10 @@ const TimecardsPage = (): ReactNode => {
       <ExportMenu weekStart={weekStart} rows={week.data ?? []} />
       {can('writeAll', 'timecards') && (
         <>
-          <Button variant="default" leftSection={<IoAdd />} onClick={() => setAdding(true)}>
+          <Button
+            variant="default"
+            leftSection={<IoAdd aria-hidden />}
+            onClick={() => setAdding(true)}>
             {t('correct.add')}
           </Button>
           <Button
@@ -50,30 +52,25 @@ const TimecardsPage = (): ReactNode => {
 
   return (
     <Page title={t('titles.timecards')} summary={t('week.summary')} actions={actions}>
-      <Group justify="space-between">
-        <WeekPicker value={weekStart} onChange={setWeekStart} />
-        <TextInput
-          type="search"
-          aria-label={t('common:search')}
-          placeholder={t('common:search')}
-          leftSection={<IoSearchOutline />}
-          value={search}
-          onChange={({target}) => setSearch(target.value)}
-        />
-      </Group>
-      <OtherWeeks shown={weekStart} onChoose={setWeekStart} />
+      <Toolbar>
+        <WeekPicker value={weekStart} onChange={showWeek} />
+        <SearchField label={t('common:search')} search={search} onSearch={setSearch} />
+      </Toolbar>
+      <OtherWeeks shown={weekStart} onChoose={showWeek} />
       <Loaded source={week}>
         {rows =>
           rows.length === 0 ? (
-            <Empty Icon={IoTimeOutline} title={t('hours.empty')} message={t('week.emptyDetail')} />
+            <Card>
+              <Empty
+                Icon={IoTimeOutline}
+                title={t('hours.empty')}
+                message={t('week.emptyDetail')}
+              />
+            </Card>
           ) : (
             <>
               <WeekFigures rows={rows} />
-              <WeekTable
-                weekStart={weekStart}
-                rows={rows.filter(row => matchesSearch(row.name, search))}
-                onOpen={setOpenId}
-              />
+              <WeekTable weekStart={weekStart} rows={rows} search={search} onOpen={setOpenId} />
               {!hasEnded && (
                 <Text size="sm" c="dimmed">
                   {t('approve.notEnded')}
@@ -85,7 +82,10 @@ const TimecardsPage = (): ReactNode => {
       </Loaded>
       {opened && <TimecardDrawer row={opened} onClose={() => setOpenId(undefined)} />}
       {adding && (
-        <PunchModal start={{date: hasEnded ? weekStart : today}} onClose={() => setAdding(false)} />
+        <PunchDialog
+          start={{date: hasEnded ? weekStart : today}}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Page>
   );

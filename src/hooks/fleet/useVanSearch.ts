@@ -19,7 +19,7 @@ export function useVanSearch(vans: Vehicle[]): VanSearch {
   const found = useMemo(() => findVans(vans, filter, search), [vans, filter, search]);
   const filters = VAN_FILTERS.map(value => ({
     value,
-    label: `${t(`filters.${value}`)} · ${findVans(vans, value).length}`,
+    label: `${t(`filters.${value}`)} (${findVans(vans, value).length})`,
   }));
   return {found, search, setSearch, filter, setFilter, filters};
 }

@@ -51,7 +51,7 @@ export function useStandingView(standing: Standing | undefined): StandingView {
   }));
   return {
     ...view,
-    change: part => setView({...view, ...part}),
+    change: part => setView(current => ({...current, ...part})),
     metric,
     groups,
     groupOptions,

@@ -2,8 +2,8 @@ import {Alert, Button, Group, Progress, Stack, Text} from '@mantine/core';
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAction} from '../../../../src/hooks/useAction';
-import {useFileControls} from '../FileContext';
 import type {RunImport} from '../importReview';
+import {useFileControls} from './FileContext';
 
 interface Props {
   label: string;

@@ -1,7 +1,8 @@
 import {Checkbox, Divider, Paper, SimpleGrid} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import Attention from './Attention';
+import {Attention, Pager} from '../../../components';
+import {usePaging} from '../../../hooks/usePaging';
 
 interface Props {
   title: string;
@@ -15,6 +16,7 @@ interface Props {
 /** Things that happen only to those whom a person ticks. */
 const ConfirmList = ({title, detail, items, confirmed, onChange}: Props): ReactNode => {
   const {t} = useTranslation('imports');
+  const paging = usePaging(items, {pageSize: 18});
   const ticked = new Set(confirmed);
   const count = items.filter(({id}) => ticked.has(id)).length;
 
@@ -39,8 +41,8 @@ const ConfirmList = ({title, detail, items, confirmed, onChange}: Props): ReactN
             <Divider my="sm" />
           </>
         )}
-        <SimpleGrid cols={{base: 1, sm: 2, lg: 3}} spacing="sm" mah={280} p={4} m={-4} style={{overflowY: 'auto'}}>
-          {items.map(item => (
+        <SimpleGrid cols={{base: 1, sm: 2, lg: 3}} spacing="sm">
+          {paging.shown.map(item => (
             <Checkbox
               key={item.id}
               label={item.label}
@@ -50,6 +52,7 @@ const ConfirmList = ({title, detail, items, confirmed, onChange}: Props): ReactN
             />
           ))}
         </SimpleGrid>
+        <Pager {...paging} />
       </Paper>
     </Attention>
   );

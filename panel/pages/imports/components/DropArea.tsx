@@ -24,12 +24,16 @@ const DropArea = ({compact, busy, onDrop}: Props): ReactNode => {
       enablePointerEvents
       inputProps={{'aria-label': t('drop.files')}}
       radius="lg"
-      p={compact ? 'md' : 48}>
+      px="md"
+      py={compact ? 'md' : 48}>
       <Flex direction={compact ? 'row' : 'column'} align="center" gap="md" wrap="wrap">
         <ThemeIcon variant="light" color="accent" size={compact ? 44 : 80} radius="50%">
           <IoCloudUploadOutline size={compact ? 22 : 40} aria-hidden />
         </ThemeIcon>
-        <Flex direction="column" flex="1 1 auto" ta={compact ? 'left' : 'center'}>
+        <Flex
+          direction="column"
+          flex={compact ? '1 1 160px' : undefined}
+          ta={compact ? 'left' : 'center'}>
           <Text fw={700} size={compact ? 'md' : 'lg'}>
             {t(compact ? 'drop.more' : 'drop.title')}
           </Text>

@@ -1,14 +1,16 @@
-import {Alert, CloseButton, Group, Paper, Stack, Text, ThemeIcon, Title} from '@mantine/core';
-import type {ReactNode} from 'react';
+import {Alert, Group, Paper, Stack, Text, ThemeIcon, Title} from '@mantine/core';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoAlertCircleOutline} from 'react-icons/io5';
+import {IoAlertCircleOutline, IoClose} from 'react-icons/io5';
 import {Refusal} from '../../../../domain/core/refusal';
 import {useCompany} from '../../../../src/context/CompanyContext';
 import {useErrorText, useWording} from '../../../../src/hooks/useWording';
-import {FileContext, type StartImport} from '../FileContext';
+import {IconButton} from '../../../components';
+import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import type {DroppedFile} from '../hooks/useDroppedFiles';
 import {UNRECOGNIZED, type ImportOutcome} from '../importReview';
 import {reviews} from '../reviews';
-import type {DroppedFile} from '../useDroppedFiles';
+import {FileContext, type StartImport} from './FileContext';
 import Imported from './Imported';
 import Unrecognized from './Unrecognized';
 
@@ -28,6 +30,8 @@ const FileCard = ({dropped, onOffer, onFinish, onRemove}: Props): ReactNode => {
   const review = content instanceof Refusal ? undefined : reviews[content.reading.kind];
   const allowed = review && can(...review.needs) ? review : undefined;
   const Icon = allowed?.Icon ?? IoAlertCircleOutline;
+  const [edited, setEdited] = useState(false);
+  const remove = useDiscardGuard(edited && !outcome, () => onRemove(id));
 
   function body(): ReactNode {
     if (outcome) return <Imported outcome={outcome} />;
@@ -40,9 +44,15 @@ const FileCard = ({dropped, onOffer, onFinish, onRemove}: Props): ReactNode => {
   }
 
   return (
-    <Paper component="section" aria-label={name} withBorder radius="lg" p="lg">
+    <Paper
+      component="section"
+      aria-label={name}
+      withBorder
+      radius="lg"
+      p={{base: 'md', sm: 'lg'}}
+      onChange={() => setEdited(true)}>
       <Stack>
-        <Group wrap="nowrap">
+        <Group gap="sm" wrap="nowrap">
           <ThemeIcon variant="light" color={allowed ? 'accent' : 'danger'} size={44}>
             <Icon size={22} aria-hidden />
           </ThemeIcon>
@@ -54,7 +64,7 @@ const FileCard = ({dropped, onOffer, onFinish, onRemove}: Props): ReactNode => {
               {name}
             </Text>
           </Stack>
-          <CloseButton size="lg" aria-label={t('closeFile', {name})} onClick={() => onRemove(id)} />
+          <IconButton Icon={IoClose} label={t('closeFile', {name})} onClick={remove} />
         </Group>
         <FileContext
           value={{offer: start => onOffer(id, start), finish: result => onFinish(id, result)}}>

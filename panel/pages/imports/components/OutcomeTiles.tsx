@@ -23,7 +23,11 @@ const OutcomeTiles = ({tally, chosen, onChoose}: Props): ReactNode => {
   return (
     <SimpleGrid cols={{base: 2, sm: 4}} spacing="sm">
       {OUTCOMES.map(outcome => {
-        const [count, tone, isChosen] = [tally[outcome], OUTCOME_TONES[outcome], outcome === chosen];
+        const [count, tone, isChosen] = [
+          tally[outcome],
+          OUTCOME_TONES[outcome],
+          outcome === chosen,
+        ];
         const isQuiet = count === 0 || (chosen !== null && !isChosen);
         const edge = isQuiet ? 'divider' : `${tone}Tint`;
         return (
@@ -39,7 +43,7 @@ const OutcomeTiles = ({tally, chosen, onChoose}: Props): ReactNode => {
             bg={isQuiet ? undefined : `var(--${tone}Tint)`}
             c={isQuiet ? 'dimmed' : tone}
             style={count === 0 ? {cursor: 'default'} : undefined}>
-            <Text span fz={22} fw={800} mr={4}>
+            <Text span display={{base: 'block', xs: 'inline'}} fz={22} fw={800} mr={4}>
               {count.toLocaleString(i18n.language)}
             </Text>{' '}
             <Text span size="sm" fw={600}>

@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Problem} from '../../../../domain/imports/fileKind';
 import {useWording} from '../../../../src/hooks/useWording';
-import {DataTable} from '../../../components';
-import Attention from './Attention';
+import {Attention, DataTable} from '../../../components';
 
 const Problems = ({problems}: {problems: readonly Problem[]}): ReactNode => {
   const {t} = useTranslation('imports');

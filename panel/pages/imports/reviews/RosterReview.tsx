@@ -14,15 +14,14 @@ import {useCall} from '../../../../src/hooks/data/useCall';
 import {useList} from '../../../../src/hooks/data/useList';
 import {formatPhone} from '../../../../src/i18n/format';
 import {combine} from '../../../../src/lib/loadable';
-import {Loaded} from '../../../components';
+import {Loaded, UnmatchedPeople} from '../../../components';
+import {usePeople} from '../../../hooks/usePeople';
 import ConfirmImport from '../components/ConfirmImport';
 import ConfirmList from '../components/ConfirmList';
 import PlanTable, {type PlanColumn} from '../components/PlanTable';
 import Problems from '../components/Problems';
-import UnmatchedPeople from '../components/UnmatchedPeople';
 import type {ReviewProps, RunImport} from '../importReview';
 import {sendInParts} from '../sendInParts';
-import {usePeople} from '../usePeople';
 
 const RosterReview = ({reading: {rows, problems}}: ReviewProps<RosterRow>): ReactNode => {
   const {t} = useTranslation('imports');

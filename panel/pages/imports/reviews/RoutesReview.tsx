@@ -9,11 +9,11 @@ import {
   type RoutesDetails,
 } from '../../../../domain/imports/routes/routesFile';
 import {useCompany} from '../../../../src/context/CompanyContext';
+import {UnmatchedPeople} from '../../../components';
 import Problems from '../components/Problems';
-import UnmatchedPeople from '../components/UnmatchedPeople';
+import RouteDateField from '../components/RouteDateField';
+import RoutesOfDay from '../components/RoutesOfDay';
 import type {ReviewProps} from '../importReview';
-import RouteDateField from './RouteDateField';
-import RoutesOfDay from './RoutesOfDay';
 
 const RoutesReview = ({reading}: ReviewProps<RouteRow, RoutesDetails>): ReactNode => {
   const {rows, problems, details} = reading;

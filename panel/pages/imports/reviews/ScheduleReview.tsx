@@ -22,14 +22,13 @@ import {useCall} from '../../../../src/hooks/data/useCall';
 import {useList} from '../../../../src/hooks/data/useList';
 import {useFormat} from '../../../../src/hooks/useFormat';
 import {combine} from '../../../../src/lib/loadable';
-import {Loaded} from '../../../components';
+import {Loaded, UnmatchedPeople} from '../../../components';
+import {usePeople} from '../../../hooks/usePeople';
 import ConfirmImport from '../components/ConfirmImport';
 import PlanTable, {type PlanColumn} from '../components/PlanTable';
 import Problems from '../components/Problems';
-import UnmatchedPeople from '../components/UnmatchedPeople';
 import type {ReviewProps, RunImport} from '../importReview';
 import {sendInParts} from '../sendInParts';
-import {usePeople} from '../usePeople';
 
 const ScheduleReview = ({reading}: ReviewProps<RosteredShift, ScheduleDetails>): ReactNode => {
   const {firstDay, lastDay, planned} = reading.details;

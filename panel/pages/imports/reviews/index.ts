@@ -1,9 +1,19 @@
-import {IoBusOutline, IoCalendarOutline, IoMapOutline, IoPeopleOutline} from 'react-icons/io5';
-import {scoreReviews} from '../../scores/importReviews';
-import {defineReview, type ImportReview} from '../importReview';
+import {
+  IoBusOutline,
+  IoCalendarOutline,
+  IoFlagOutline,
+  IoHelpCircleOutline,
+  IoMapOutline,
+  IoPeopleOutline,
+  IoPodiumOutline,
+} from 'react-icons/io5';
+import {defineReview, UNRECOGNIZED, type ImportReview} from '../importReview';
+import MappedReview from './MappedReview';
 import RosterReview from './RosterReview';
 import RoutesReview from './RoutesReview';
 import ScheduleReview from './ScheduleReview';
+import ScorecardReview from './ScorecardReview';
+import TargetsReview from './TargetsReview';
 import VehiclesReview from './VehiclesReview';
 
 /** By file kind. */
@@ -32,5 +42,22 @@ export const reviews: Record<string, ImportReview> = {
     needs: ['writeAll', 'dispatch'],
     Review: RoutesReview,
   }),
-  ...scoreReviews,
+  scorecard: defineReview({
+    title: 'scores:titles.scorecard',
+    Icon: IoPodiumOutline,
+    needs: ['writeAll', 'scores'],
+    Review: ScorecardReview,
+  }),
+  targets: defineReview({
+    title: 'scores:titles.targets',
+    Icon: IoFlagOutline,
+    needs: ['writeAll', 'scores'],
+    Review: TargetsReview,
+  }),
+  [UNRECOGNIZED]: defineReview({
+    title: 'scores:titles.otherFile',
+    Icon: IoHelpCircleOutline,
+    needs: ['writeAll', 'scores'],
+    Review: MappedReview,
+  }),
 };

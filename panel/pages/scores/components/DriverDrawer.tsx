@@ -1,4 +1,4 @@
-import {Button, Drawer, Group, Stack, Text} from '@mantine/core';
+import {Button, Group, Stack, Text} from '@mantine/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {costsOf, targetText} from '../../../../domain/scores/metrics';
@@ -6,9 +6,9 @@ import type {Place} from '../../../../domain/scores/standing';
 import {useCompany} from '../../../../src/context/CompanyContext';
 import {useDriverScores, type DriverWeek} from '../../../../src/hooks/scores/useDriverScores';
 import {useScoreWording} from '../../../../src/hooks/scores/useScoreWording';
-import {DataTable, Loaded, Status} from '../../../components';
-import Composer from './Composer';
+import {DataTable, Dialog, Loaded, Status} from '../../../components';
 import MetricValue from './MetricValue';
+import NoteDialog from './NoteDialog';
 import TierStatus from './TierStatus';
 
 const WEEKS_SHOWN = 4;
@@ -48,10 +48,8 @@ const DriverDrawer = ({place, weekStart, onClose}: Props): ReactNode => {
     })),
   ];
 
-  if (writing)
-    return <Composer draft={{memberId: place.member?.id}} onClose={() => setWriting(false)} />;
   return (
-    <Drawer opened size={820} title={place.displayName} onClose={onClose}>
+    <Dialog drawer size={820} title={place.displayName} onClose={onClose}>
       <Stack>
         {costs.length > 0 && (
           <Group gap={6}>
@@ -60,6 +58,7 @@ const DriverDrawer = ({place, weekStart, onClose}: Props): ReactNode => {
             </Text>
             {costs.map(({key, label, points}) => (
               <Status
+                tag
                 key={key}
                 tone="caution"
                 label={`${label} ${t('pointsLost', {points: points.toFixed(1)})}`}
@@ -73,7 +72,7 @@ const DriverDrawer = ({place, weekStart, onClose}: Props): ReactNode => {
               label={t('titles.scorecard')}
               rows={lines}
               columns={[
-                {title: t('metric'), cell: line => line.label},
+                {title: t('metric'), sticky: true, cell: line => line.label},
                 {title: t('target'), cell: line => line.target},
                 ...weeks.map(week => ({
                   title: week.week,
@@ -90,7 +89,10 @@ const DriverDrawer = ({place, weekStart, onClose}: Props): ReactNode => {
           </Button>
         )}
       </Stack>
-    </Drawer>
+      {writing && (
+        <NoteDialog draft={{memberId: place.member?.id}} onClose={() => setWriting(false)} />
+      )}
+    </Dialog>
   );
 };
 

@@ -13,7 +13,7 @@ const MetricValue = ({row, goal}: {row: ScoreRow; goal: Goal | undefined}): Reac
   if (!result?.text)
     return <span style={{color: 'var(--secondary)', whiteSpace: 'nowrap'}}>{t('noData')}</span>;
   const grade = goal && gradeOf(result, goal);
-  return isLow(grade) ? <Status label={result.text} tone={gradeTone(grade)} /> : result.text;
+  return isLow(grade) ? <Status tag label={result.text} tone={gradeTone(grade)} /> : result.text;
 };
 
 export default MetricValue;

@@ -48,6 +48,7 @@ const NeedsIn = ({newest, onCoach}: Props & {newest: ScoreWeek}): ReactNode => {
                   <Group gap={6}>
                     {misses.map(({goal, result, grade}) => (
                       <Status
+                        tag
                         key={goal.key}
                         tone={gradeTone(grade)}
                         label={`${goal.label}: ${words.reading(result)}`}
@@ -58,8 +59,7 @@ const NeedsIn = ({newest, onCoach}: Props & {newest: ScoreWeek}): ReactNode => {
               },
               {
                 title: t('coaching.coach'),
-                heading: null,
-                numeric: true,
+                actions: true,
                 cell: need =>
                   onCoach && (
                     <Button

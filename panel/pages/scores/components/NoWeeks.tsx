@@ -1,11 +1,9 @@
-import {Button} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoPodiumOutline} from 'react-icons/io5';
-import {Link} from 'react-router';
 import {useCompany} from '../../../../src/context/CompanyContext';
 import type {Loadable} from '../../../../src/lib/loadable';
-import {Empty, Loaded} from '../../../components';
+import {Card, Empty, ImportButton, Loaded} from '../../../components';
 
 /** Stands in for a page while the weeks load, and when there are none. */
 const NoWeeks = ({weeks}: {weeks: Loadable<unknown>}): ReactNode => {
@@ -14,13 +12,14 @@ const NoWeeks = ({weeks}: {weeks: Loadable<unknown>}): ReactNode => {
   return (
     <Loaded source={weeks}>
       {() => (
-        <Empty Icon={IoPodiumOutline} title={t('team.empty')} message={t('team.emptyDetail')}>
-          {imports && (
-            <Button component={Link} to="/import">
-              {t('team.import')}
-            </Button>
-          )}
-        </Empty>
+        <Card>
+          <Empty
+            Icon={IoPodiumOutline}
+            title={t('team.empty')}
+            message={t(imports ? 'team.emptyInPanel' : 'team.emptyForReaders')}>
+            {imports && <ImportButton main label={t('team.import')} />}
+          </Empty>
+        </Card>
       )}
     </Loaded>
   );

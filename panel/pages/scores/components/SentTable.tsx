@@ -1,4 +1,3 @@
-import {Button, Stack, Text} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoSchoolOutline} from 'react-icons/io5';
@@ -7,41 +6,32 @@ import type {CoachingNote} from '../../../../domain/scores/records';
 import {TREND_TONES} from '../../../../src/hooks/scores/tones';
 import {useCoachingNotes} from '../../../../src/hooks/scores/useCoaching';
 import {useFormat} from '../../../../src/hooks/useFormat';
-import {DataTable, Empty, Loaded, Status, type Column} from '../../../components';
+import {DataTable, Empty, Loaded, Status, TwoLines, type Column} from '../../../components';
 
-const twoLines = (main: string, below: string): ReactNode => (
-  <>
-    <Text size="sm" fw={600}>
-      {main}
-    </Text>
-    <Text fz={13} c="dimmed" style={{whiteSpace: 'pre-line'}}>
-      {below}
-    </Text>
-  </>
-);
+const PAGE_SIZE = 25;
 
 const SentTable = (): ReactNode => {
-  const {t} = useTranslation(['scores', 'common']);
+  const {t} = useTranslation('scores');
   const format = useFormat();
-  const notes = useCoachingNotes(50);
+  const notes = useCoachingNotes(PAGE_SIZE);
 
   const side = (name: 'before' | 'after', otherwise: string): Column<CoachingNote> => ({
     title: t(`notes.${name}`),
     width: 100,
     cell({metric}) {
       const reading = metric?.[name];
-      return metric && twoLines(reading?.text ?? '', reading?.week ?? otherwise);
+      return metric && <TwoLines main={reading?.text} below={reading?.week ?? otherwise} />;
     },
   });
   const columns: Column<CoachingNote>[] = [
     {
       title: t('driver'),
       width: 170,
-      cell: note => twoLines(note.memberName, format.moment(note.sentAt)),
+      cell: note => <TwoLines main={note.memberName} below={format.moment(note.sentAt)} />,
     },
     {
       title: t('composer.body'),
-      cell: note => twoLines(note.topic, `${note.body} — ${note.authorName}`),
+      cell: note => <TwoLines main={note.topic} below={`${note.body} — ${note.authorName}`} />,
     },
     {title: t('composer.metric'), width: 140, cell: ({metric}) => metric?.label},
     side('before', t('noData')),
@@ -67,25 +57,20 @@ const SentTable = (): ReactNode => {
   return (
     <Loaded source={notes}>
       {rows => (
-        <Stack>
-          <DataTable
-            label={t('coaching.sent')}
-            rows={rows}
-            columns={columns}
-            empty={
-              <Empty
-                Icon={IoSchoolOutline}
-                title={t('coaching.noneSent')}
-                message={t('coaching.noneSentDetail')}
-              />
-            }
-          />
-          {notes.loadMore && (
-            <Button variant="default" mx="auto" onClick={notes.loadMore}>
-              {t('common:loadMore')}
-            </Button>
-          )}
-        </Stack>
+        <DataTable
+          label={t('coaching.sent')}
+          rows={rows}
+          columns={columns}
+          pageSize={PAGE_SIZE}
+          loadMore={notes.loadMore}
+          empty={
+            <Empty
+              Icon={IoSchoolOutline}
+              title={t('coaching.noneSent')}
+              message={t('coaching.noneSentDetail')}
+            />
+          }
+        />
       )}
     </Loaded>
   );

@@ -46,17 +46,20 @@ const StandingTable = ({view, goals, onOpen}: Props): ReactNode => {
     <DataTable
       label={t('titles.standing')}
       rows={view.shown}
+      view={[view.group, view.search, view.metricKey, view.worstFirst].join()}
       columns={[
         {title: t('team.rank'), numeric: true, cell: place => place.rank},
         {
           title: t('driver'),
           sticky: true,
           cell: place => (
-            <Group gap={6} miw={170}>
+            <Group gap={6} miw={{xs: 170}}>
               <Anchor component="button" size="sm" fw={600} ta="left" onClick={() => onOpen(place)}>
                 {place.displayName}
               </Anchor>
-              {!place.member && can('readAll', 'members') && <Status label={t('team.unmatched')} />}
+              {!place.member && can('readAll', 'members') && (
+                <Status tag label={t('team.unmatched')} />
+              )}
             </Group>
           ),
         },

@@ -1,13 +1,11 @@
-import {Group, SegmentedControl, SimpleGrid, TextInput} from '@mantine/core';
+import {SimpleGrid} from '@mantine/core';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoSearchOutline} from 'react-icons/io5';
 import type {ScoreWeek} from '../../../../domain/scores/records';
 import type {Place} from '../../../../domain/scores/standing';
 import {useStanding} from '../../../../src/hooks/scores/useStanding';
 import {useStandingView} from '../../../../src/hooks/scores/useStandingView';
-import {Loaded} from '../../../components';
-import UnmatchedPeople from '../../imports/components/UnmatchedPeople';
+import {Filters, Loaded, SearchField, Toolbar, UnmatchedPeople} from '../../../components';
 import DriverDrawer from './DriverDrawer';
 import Movers from './Movers';
 import StandingTable from './StandingTable';
@@ -29,23 +27,19 @@ const WeekStanding = ({week, weekBefore}: {week: ScoreWeek; weekBefore?: ScoreWe
             <Movers title={t('team.rose')} places={rose} />
             <Movers title={t('team.fell')} places={fell} />
           </SimpleGrid>
-          <Group>
-            <TextInput
-              type="search"
-              aria-label={t('team.search')}
-              placeholder={t('team.search')}
-              leftSection={<IoSearchOutline aria-hidden />}
-              value={view.search}
-              onChange={event => view.change({search: event.currentTarget.value})}
-              w={280}
-            />
-            <SegmentedControl
-              aria-label={t('team.show')}
-              data={view.groupOptions}
+          <Toolbar>
+            <Filters
+              label={t('team.show')}
+              options={view.groupOptions}
               value={view.group}
               onChange={group => view.change({group})}
             />
-          </Group>
+            <SearchField
+              label={t('team.search')}
+              search={view.search}
+              onSearch={search => view.change({search})}
+            />
+          </Toolbar>
           <StandingTable view={view} goals={standing.goals} onOpen={setOpen} />
           <UnmatchedPeople named={unmatched} detail={t('review.unmatchedDetail')} />
           {open && (

@@ -1,8 +1,0 @@
-/** Excel reads a file as UTF-8 only if it starts with this. */
-const BYTE_ORDER_MARK = '\uFEFF';
-
-export function saveCsv(fileName: string, csv: string): void {
-  const href = URL.createObjectURL(new Blob([BYTE_ORDER_MARK, csv], {type: 'text/csv'}));
-  Object.assign(document.createElement('a'), {href, download: fileName}).click();
-  URL.revokeObjectURL(href);
-}
