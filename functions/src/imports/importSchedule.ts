@@ -37,7 +37,7 @@ export const importScheduleHandler = handle(importSchedule, async ({change, acto
     );
   const tally = tallyOf(entries);
   if (drafted.length === 0) return tally;
-  await draftShifts(change, drafted);
+  draftShifts(change, dayOf, drafted);
   change.audit(actor, 'imports:audit.scheduleImported', tally);
   return tally;
 });

@@ -3,7 +3,7 @@ import {routes, type Route} from '../../../domain/dispatch/routes';
 import {datedWithin} from '../../../domain/schedule/drafts';
 import type {DaySpan} from '../../../domain/schedule/timeOff';
 import type {Change} from '../core/change';
-import {listForEveryone} from './peopleSteps';
+import {listForEveryone} from './listForEveryone';
 
 export const crewOf = ({memberId, helperIds}: Route): string[] =>
   memberId ? [memberId, ...helperIds] : helperIds;

@@ -12,6 +12,7 @@ import {
   publishedPlan,
   shiftDrafts,
   weekFrom,
+  type DayFinder,
   type PlannedDay,
   type SkippedDay,
 } from '../../../domain/schedule/drafts';
@@ -21,39 +22,30 @@ import {handle, handleInSteps} from '../core/handlers';
 import {transact, transactOnce} from '../core/transact';
 import {readDays, stepsByPerson} from './personDays';
 
-export interface Drafted {
-  drafted: number;
-  /** Days that are already published that way. */
-  unchanged: number;
-  skipped: SkippedDay[];
-}
-
-/** Puts shifts into the draft, in place of what it held for those people on those days. */
-export async function draftShifts(
+/** Puts shifts into the draft, in place of what it held for those days. Returns the locked days. */
+export function draftShifts(
   change: Change,
+  dayOf: DayFinder,
   planned: readonly PlannedDay[],
-): Promise<Drafted> {
-  const dayOf = await readDays(change, planned);
-  const outcome: Drafted = {drafted: 0, unchanged: 0, skipped: []};
+): SkippedDay[] {
+  const skipped: SkippedDay[] = [];
   const lastOfEach = new Map(planned.map(each => [shiftIdOf(each.memberId, each.date), each]));
   for (const [id, {memberId, date, plan}] of lastOfEach) {
     const day = dayOf(memberId, date);
     const obstacle = obstacleToPlanning(day);
     if (isSamePlan(plan, publishedPlan(day))) {
       if (day.draft) change.remove(shiftDrafts, id);
-      outcome.unchanged += 1;
     } else if (obstacle) {
-      outcome.skipped.push({memberId, date, obstacle});
+      skipped.push({memberId, date, obstacle});
     } else {
       change.set(shiftDrafts, {id, memberId, date, plan});
-      outcome.drafted += 1;
     }
   }
-  return outcome;
+  return skipped;
 }
 
 async function draftAllOrNone(change: Change, planned: readonly PlannedDay[]): Promise<void> {
-  const [refused] = (await draftShifts(change, planned)).skipped;
+  const [refused] = draftShifts(change, await readDays(change, planned), planned);
   if (!refused) return;
   throw new Refusal('schedule:errors.dayLocked', {
     date: refused.date,

@@ -10,7 +10,9 @@ import {
 import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {timeOffRequests} from '../../../domain/schedule/timeOff';
 import type {Reader} from '../core/reader';
-import {listForEveryone, PEOPLE_PER_STEP} from './peopleSteps';
+import {listForEveryone} from './listForEveryone';
+
+const PEOPLE_PER_STEP = 100;
 
 type Dated = Pick<ScheduleDay, 'memberId' | 'date'>;
 
@@ -26,13 +28,10 @@ export async function readDays(read: Reader, wanted: readonly Dated[]): Promise<
   const dates = wanted.map(day => day.date).sort();
   const span = {start: dates[0] ?? '', end: dates.at(-1) ?? ''};
 
-  const [people, own, drafts, covered, timeOff] = await Promise.all([
+  const [people, own, drafts, timeOff] = await Promise.all([
     read.getAll(members, memberIds),
     read.getAll(shifts, ids),
     read.getAll(shiftDrafts, ids),
-    listForEveryone(memberIds, some =>
-      read.list({collection: shifts, where: [['replacedById', 'in', some], ...datedWithin(span)]}),
-    ),
     listForEveryone(memberIds, some =>
       read.list({
         collection: timeOffRequests,
@@ -43,5 +42,9 @@ export async function readDays(read: Reader, wanted: readonly Dated[]): Promise<
       }),
     ),
   ]);
+  // Whoever covers a call-out has a shift, and in a week that is still to be planned nobody has.
+  const covered = await listForEveryone([...new Set(own.map(shift => shift.memberId))], some =>
+    read.list({collection: shifts, where: [['replacedById', 'in', some], ...datedWithin(span)]}),
+  );
   return indexDays({members: people, shifts: [...own, ...covered], drafts, timeOff});
 }

@@ -22,11 +22,12 @@ async function publishStep(
   weekStart: string,
 ): Promise<Publication> {
   const {change} = context;
-  const people = [...new Set(listed.map(draft => draft.memberId))];
-  const [dayOf, theirRoutes] = await Promise.all([
-    readDays(change, listed),
-    routesOf(change, people, weekFrom(weekStart)),
-  ]);
+  const dayOf = await readDays(change, listed);
+  const stoodDown = listed.flatMap(({memberId, date}) => {
+    const day = dayOf(memberId, date);
+    return day.draft && freesRoutes(day, day.draft) ? memberId : [];
+  });
+  const theirRoutes = await routesOf(change, [...new Set(stoodDown)], weekFrom(weekStart));
   const planned: NewShift[] = [];
   const leaving = new Set<string>();
   const affected: string[] = [];

@@ -13,6 +13,7 @@ import {
 import {shiftDrafts} from '../../../domain/schedule/drafts';
 import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {draftShifts} from '../../../functions/src/schedule/drafts';
+import {readDays} from '../../../functions/src/schedule/personDays';
 import {createSchedule, refusal} from './support';
 
 const ROUTE = {kind: 'route', start: '09:30', end: '19:30'};
@@ -186,17 +187,13 @@ describe('publishing @dispatch', () => {
 
   test('two people publishing a large team at once notify each driver once', async () => {
     const model = await company.read.get(members, driver.id);
-    const ids = Array.from({length: 35}, (_, index) => `${company.orgId}_extra${index}`);
+    const ids = Array.from({length: 105}, (_, index) => `${company.orgId}_extra${index}`);
     await company.change(change => ids.forEach(id => change.set(members, {...model, id})));
-    await company.change(change =>
-      draftShifts(
-        change,
-        [1, 2].flatMap(day => ids.map(id => ({...about({id}, day), plan: ROUTE}))),
-      ),
-    );
+    const days = [1, 2].flatMap(day => ids.map(id => ({...about({id}, day), plan: ROUTE})));
+    await company.change(async change => draftShifts(change, await readDays(change, days), days));
 
     const [first, second] = await Promise.all([publish(), publish()]);
-    expect(first.published + second.published).toBe(70);
+    expect(first.published + second.published).toBe(210);
     const told = await company.read.list({collection: notifications});
     expect(told.map(notice => notice.memberId).sort()).toEqual(ids.toSorted());
   });

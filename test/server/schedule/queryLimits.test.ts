@@ -2,16 +2,16 @@ import {routesOf} from '../../../functions/src/schedule/crews';
 import {readDays} from '../../../functions/src/schedule/personDays';
 
 test('queries about many people stay within Firestore’s 100 filters and sort orders', async () => {
+  const people = Array.from({length: 70}, (_, index) => `member${index}`);
   const queries = [];
   const read = {
-    getAll: async () => [],
+    getAll: async ({name}) => (name === 'shifts' ? people.map(memberId => ({memberId})) : []),
     async list(query) {
       queries.push(query);
       return [];
     },
   };
   const date = '2031-01-10';
-  const people = Array.from({length: 70}, (_, index) => `member${index}`);
   await readDays(
     read,
     people.map(memberId => ({memberId, date})),
