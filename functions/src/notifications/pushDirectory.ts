@@ -35,7 +35,7 @@ export const pushDirectory = defineCollection({
   schema: companyRecord.extend({phones: z.array(phoneSchema), tokens: z.array(z.string())}),
 });
 
-const pageIdOf = (orgId: string, memberId: string): string =>
+export const pageIdOf = (orgId: string, memberId: string): string =>
   `${orgId}_${parseInt(hashOf(memberId).slice(0, 2), 16) % PAGES_PER_COMPANY}`;
 
 export async function phonesOf(
