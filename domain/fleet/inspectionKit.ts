@@ -31,10 +31,10 @@ export const inspectionKits = defineCollection({
 
 export const STARTER_KIT: InspectionKit = {checklist: STANDARD_CHECKLIST, vans: []};
 
+export const isInFleet = ({status}: ListedVan): boolean => status !== 'retired';
+
 export function withVans(listed: readonly ListedVan[], changed: readonly ListedVan[]): ListedVan[] {
-  const vans = [...indexById([...listed, ...changed]).values()].filter(
-    van => van.status !== 'retired',
-  );
+  const vans = [...indexById([...listed, ...changed]).values()].filter(isInFleet);
   if (vans.length > MAX_VANS) throw new Refusal('fleet:errors.tooManyVans', {max: MAX_VANS});
   return vans
     .map(({id, label, plate, status}) => ({id, label, plate, status}))

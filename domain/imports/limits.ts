@@ -7,7 +7,5 @@ export const MAX_COLUMNS = 500;
 export const MAX_CELLS = 4_000_000;
 /** How many filled rows may stand above a header. */
 export const MAX_TITLE_ROWS = 50;
-/** A day's routes are written in one transaction. */
-export const MAX_ROUTES_A_DAY = 2000;
-/** The list that drivers pick a van from is one document. */
-export const MAX_VANS = 5000;
+/** A day's routes, shifts and notices are one commit, which Firestore holds to 10 MiB. */
+export const MAX_ROUTES_A_DAY = 1500;

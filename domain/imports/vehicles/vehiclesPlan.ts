@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {defineCallable} from '../../core/callable';
 import {indexById} from '../../core/lists';
 import {searchable} from '../../core/text';
+import {isInFleet, MAX_VANS} from '../../fleet/inspectionKit';
 import {isHeldByPerson, newVehicle, type Vehicle} from '../../fleet/vehicles';
 import {
   mergeKeepingEdits,
@@ -9,7 +10,6 @@ import {
   type ImportedValues,
   type Remembered,
 } from '../importedValues';
-import {MAX_VANS} from '../limits';
 import {outcomeOf, skipping, tallySchema, type Entry} from '../plan';
 import {distinctRows, VANS_PER_CALL} from '../rowLists';
 import {headerKey} from '../table/headers';
@@ -55,7 +55,7 @@ function vanFinder(vans: readonly Vehicle[]): (row: VehicleRow) => Vehicle | und
 
 /** Drivers pick a van by its label, so a second van with one label gets the end of its VIN too. */
 function labeller(vans: readonly Vehicle[]): (row: VehicleRow, vanId: string) => string {
-  const inFleet = vans.filter(van => van.status !== 'retired');
+  const inFleet = vans.filter(isInFleet);
   const holders = new Map(inFleet.map(van => [searchable(van.label), van.id]));
   return ({label, vin, status}, vanId) => {
     const holder = holders.get(searchable(label)) ?? vanId;
@@ -71,7 +71,7 @@ export function planVehicles(
   newId: (row: VehicleRow) => string,
 ): VehicleEntry[] {
   const [findVan, labelFor, lastImport] = [vanFinder(vans), labeller(vans), indexById(imported)];
-  let room = MAX_VANS - vans.length;
+  let room = MAX_VANS - vans.filter(isInFleet).length;
 
   return rows.map(row => {
     const before = findVan(row) ?? null;
@@ -106,9 +106,9 @@ export function planVehicles(
     }
 
     const planned = {...entry, outcome: outcomeOf<Van>(before, after, COMPARED)};
-    if (!before) room -= 1;
-    return before || room >= 0
-      ? planned
-      : skipping(planned, 'imports:rowNotes.fleetFull', {max: MAX_VANS});
+    const taken = Number(isInFleet(after)) - Number(before !== null && isInFleet(before));
+    if (taken > room) return skipping(planned, 'imports:rowNotes.fleetFull', {max: MAX_VANS});
+    room -= taken;
+    return planned;
   });
 }

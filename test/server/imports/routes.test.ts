@@ -7,12 +7,14 @@ import {
   replaceDriver,
 } from '../../../domain/dispatch/callables';
 import {routeIdOf, routes} from '../../../domain/dispatch/routes';
+import {MAX_ROUTES_A_DAY} from '../../../domain/imports/limits';
 import {importRoutes} from '../../../domain/imports/routes/routesPlan';
 import {notifications} from '../../../domain/notifications/records';
 import {newShift, shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {csvOf, readContent} from '../../support/importFiles';
 import {WAVE_SHEET, withCell} from '../../support/stationTables';
 import {createTeam} from '../../support/team';
+import {commitBytesOf, MAX_COMMIT_BYTES} from '../support/commitSize';
 
 let team, company, date, ines, bo;
 
@@ -60,6 +62,19 @@ test('a wave sheet makes routes and missing shifts, and tells each driver once',
   expect(await shiftOf(ines)).toMatchObject({start: '09:25', status: 'scheduled'});
   expect(await shiftOf(bo)).toMatchObject({start: '08:00', kind: 'route'});
   expect(await noticesOf(ines)).toEqual(['dispatch:notices.routeGiven']);
+});
+
+test('the longest wave sheet fits one commit, with its index entries', async () => {
+  await send(WAVE_SHEET);
+  let bytesARoute = 0;
+  for (const name of ['routes', 'importedValues', 'shifts', 'notifications', 'pulses']) {
+    const {docs} = await company.server.db
+      .collection(name)
+      .where('orgId', '==', company.orgId)
+      .get();
+    bytesARoute += Math.max(0, ...docs.map(commitBytesOf));
+  }
+  expect(bytesARoute * MAX_ROUTES_A_DAY).toBeLessThan(MAX_COMMIT_BYTES);
 });
 
 test('a revised sheet moves the wave, its shift, and asks the driver to look again', async () => {
