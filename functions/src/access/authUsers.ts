@@ -8,7 +8,7 @@ import type {Server} from '../core/server';
 import {inGroups} from './pacing';
 
 // The most that Firebase Auth takes in one request.
-const LOOK_UP_SIZE = 100;
+export const LOOK_UP_SIZE = 100;
 const IMPORT_SIZE = 1000;
 /** Longer than any function runs. */
 const RESERVATION_LIFE = 10 * MINUTE;

@@ -7,14 +7,14 @@ import type {DocumentSnapshot} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {claimsFor, claimsMatch} from '../../../domain/access/claims';
 import {staleAccounts, type Member} from '../../../domain/access/records';
+import {groupBy} from '../../../domain/core/lists';
 import type {Job} from '../core/area';
 import type {Change} from '../core/change';
 import type {Server} from '../core/server';
 import {alignAccounts, type Affected} from './accountRecords';
+import {LOOK_UP_SIZE} from './authUsers';
 import {createPacer, inGroups} from './pacing';
 
-/** The most users that Firebase Auth looks up in one request. */
-const GROUP_SIZE = 100;
 /** Claims updates that someone waits for. The rest are left to the job, or to each user's own app. */
 const UPDATES_IN_A_CALL = 50;
 const UPDATES_IN_A_JOB = 2000;
@@ -46,7 +46,7 @@ function createSync(server: Server, updates: number): (affected: Affected[]) => 
 
 async function clearMarks(server: Server, marks: DocumentSnapshot[], updates: number) {
   const sync = createSync(server, updates);
-  await inGroups(marks, GROUP_SIZE, async group => {
+  await inGroups(marks, LOOK_UP_SIZE, async group => {
     try {
       if (!(await sync(group.map(mark => mark.data() as Affected)))) return;
       const batch = server.db.batch();
@@ -77,6 +77,8 @@ export const syncStaleAccounts: Job = {
   schedule: '*/5 * * * *',
   async run(server) {
     const {docs} = await server.db.collection(staleAccounts.name).limit(UPDATES_IN_A_JOB).get();
-    await clearMarks(server, docs, UPDATES_IN_A_JOB);
+    // Company by company, since one mark that changes meanwhile keeps all the marks of its group.
+    for (const marks of groupBy(docs, mark => mark.get('orgId')).values())
+      await clearMarks(server, marks, UPDATES_IN_A_JOB);
   },
 };

@@ -41,7 +41,7 @@ export const accessRows: AccessRows = {
     },
     ...[staleAccounts.name, 'reservedEmails', 'userSecurity', 'recoveryTries'].map(name => ({
       collection: {name},
-      example: ({driver}) => ({id: driver.uid, userId: driver.uid}),
+      example: ({driver}) => ({id: driver.uid, userId: 'nobody'}),
       readers: [],
     })),
   ],
