@@ -6,7 +6,7 @@ import {createServer} from './core/server';
 import {createFunctions} from './createFunctions';
 import {createWeatherService} from './weather/weatherService';
 
-// The Firebase CLI reads these from functions/.env, and won't deploy while one is missing.
+// The Firebase CLI reads these from functions/.env.
 const webApiKey = defineString('WEB_API_KEY', {description: "The Firebase project's web API key"});
 const panelUrl = defineString('PANEL_URL', {description: "The panel's address"});
 
