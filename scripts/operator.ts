@@ -2,13 +2,12 @@ import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {z} from 'zod';
-import {Refusal} from '../domain/core/refusal';
 import {createServer, type Server} from '../functions/src/core/server';
-import {createI18n, word} from '../src/i18n/createI18n';
+import {word} from '../src/i18n/createI18n';
 import {describeIssue} from '../src/i18n/describeIssue';
 import {isErrorKey} from '../src/i18n/resources';
+import {i18n, printOutcome} from './terminal';
 
-const i18n = createI18n('en');
 const setting = z.string().min(1);
 
 const settingsSchema = z
@@ -62,8 +61,5 @@ async function execute<Options extends z.ZodObject>(command: Command<Options>): 
 
 /** Runs the server's own code against the project that the settings name. */
 export function operatorCommand<Options extends z.ZodObject>(command: Command<Options>): void {
-  execute(command).then(console.log, (error: Error) => {
-    console.error(error instanceof Refusal ? word(i18n, error.key, error.params) : error.message);
-    process.exitCode = 1;
-  });
+  printOutcome(execute(command));
 }

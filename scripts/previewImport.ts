@@ -1,12 +1,10 @@
 import {openAsBlob, statSync} from 'node:fs';
 import {basename, resolve} from 'node:path';
-import {Refusal} from '../domain/core/refusal';
 import {dayAt} from '../domain/core/time';
 import {openFile} from '../domain/imports/file/openFile';
 import {recognize, whyUnrecognized} from '../domain/imports/recognize';
-import {createI18n, word} from '../src/i18n/createI18n';
-
-const i18n = createI18n('en');
+import {word} from '../src/i18n/createI18n';
+import {i18n, printOutcome} from './terminal';
 
 async function preview([given, ...extra]: string[]): Promise<object> {
   if (!given || extra.length > 0) throw new Error('Usage: npm run -s preview-import -- FILE');
@@ -26,10 +24,4 @@ async function preview([given, ...extra]: string[]): Promise<object> {
   return {kind: reading.kind, rows: reading.rows, problems};
 }
 
-preview(process.argv.slice(2)).then(
-  result => console.log(JSON.stringify(result, null, 2)),
-  (error: Error) => {
-    console.error(error instanceof Refusal ? word(i18n, error.key, error.params) : error.message);
-    process.exitCode = 1;
-  },
-);
+printOutcome(preview(process.argv.slice(2)).then(result => JSON.stringify(result, null, 2)));

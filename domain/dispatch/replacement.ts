@@ -1,5 +1,5 @@
 import {compareText, searchable} from '../core/text';
-import {isWorking, OVERTIME_AFTER_MINUTES, shiftMinutes, type Shift} from '../schedule/shifts';
+import {isWorking, OVERTIME_AFTER_MINUTES, shiftMinutesIn, type Shift} from '../schedule/shifts';
 import {absenceOf, isOnRoster, workingShiftOf, type Absence, type PersonDay} from './personDay';
 import type {Route} from './routes';
 
@@ -70,14 +70,7 @@ export function rankCandidates(
   vacancy: Vacancy,
   {vanType, qualifications, weekShifts, timezone}: Circumstances,
 ): Candidate[] {
-  // A week's thousands of shifts have a few dozen spans, and zone arithmetic is slow.
-  const lengths = new Map<string, number>();
-  function lengthOf(shift: Shift): number {
-    const key = shift.date + shift.start + shift.end;
-    const length = lengths.get(key) ?? shiftMinutes(shift, timezone);
-    lengths.set(key, length);
-    return length;
-  }
+  const lengthOf = shiftMinutesIn(timezone);
   const scheduled = new Map<string, number>();
   for (const shift of weekShifts.filter(isWorking)) {
     scheduled.set(shift.memberId, (scheduled.get(shift.memberId) ?? 0) + lengthOf(shift));

@@ -39,6 +39,9 @@ export const routeFormOf = (route?: Route): RouteForm => ({
   isExtra: route?.isExtra ?? false,
 });
 
+/** A change to one of these sends the driver somewhere else, or at another time. */
+export const WHERE_AND_WHEN = ['stagingLocation', 'standUpTime', 'departureTime'] as const;
+
 export const changedFields = <T extends object>(before: T, after: Partial<T>): Partial<T> =>
   Object.fromEntries(
     Object.entries(after).filter(([field, value]) => before[field as keyof T] !== value),

@@ -74,6 +74,14 @@ export function shiftMinutes(
   return (to - from) / MINUTE;
 }
 
+/** `shiftMinutes` for thousands of shifts: they share a few spans, and zone arithmetic is slow. */
+export function shiftMinutesIn(
+  timezone: string,
+): (shift: Pick<Shift, 'date' | 'start' | 'end'>) => number {
+  const lengths: Record<string, number> = {};
+  return shift => (lengths[shift.date + shift.start + shift.end] ??= shiftMinutes(shift, timezone));
+}
+
 /** The date whose work a person is on: yesterday's while that shift runs past midnight. */
 export const workDayOf = (
   own: readonly Shift[],

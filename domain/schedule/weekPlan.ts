@@ -11,7 +11,7 @@ import {
   type Plan,
   type ScheduleRecords,
 } from './drafts';
-import {OVERTIME_AFTER_MINUTES, shiftMinutes} from './shifts';
+import {OVERTIME_AFTER_MINUTES, shiftMinutesIn} from './shifts';
 
 type Clash = 'onLeave' | 'askedOff' | 'unavailable';
 
@@ -72,14 +72,7 @@ export function planWeek(
     training: 0,
   }));
 
-  // Time zone arithmetic is slow, and thousands of shifts share a few pairs of times.
-  const lengths = new Map<string, number>();
-  function lengthOf(date: string, plan: Plan): number {
-    const key = date + plan.start + plan.end;
-    const minutes = lengths.get(key) ?? shiftMinutes({date, ...plan}, timezone);
-    lengths.set(key, minutes);
-    return minutes;
-  }
+  const lengthOf = shiftMinutesIn(timezone);
 
   function planCell(memberId: string, count: HeadCount): PlannedCell {
     const day = dayOf(memberId, count.date);
@@ -97,7 +90,7 @@ export function planWeek(
       ...day,
       plan,
       availability,
-      minutes: expected ? lengthOf(day.date, plan) : 0,
+      minutes: expected ? lengthOf({date: day.date, ...plan}) : 0,
       flag: stale ? 'stale' : clash,
     };
   }

@@ -1,8 +1,7 @@
+import {sum} from '../core/numbers';
 import {metricKeyOf, pairNames} from './metricNames';
 import type {Direction, Metric, MetricResult, ScoreRow, ScoreTargets, ScoreWeek} from './records';
 import {tierOf, type Grade} from './tiers';
-
-const sum = (values: readonly number[]): number => values.reduce((total, each) => total + each, 0);
 
 export const resultIn = (row: ScoreRow | undefined, key: string): MetricResult | undefined =>
   row?.metrics.find(result => result.key === key);

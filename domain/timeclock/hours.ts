@@ -1,3 +1,4 @@
+import {sum} from '../core/numbers';
 import {HOUR} from '../core/time';
 import {CLOCK_TOLERANCE} from './entries';
 import {endsShift, type PunchType} from './punches';
@@ -39,8 +40,6 @@ export function stintsOf(entries: readonly Entry[]): Stint[] {
   }
   return stints;
 }
-
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 /** A meal that never ended takes nothing off, unless it is running until `now`. */
 export const mealTimeOf = ({meals}: Stint, now?: number): number =>

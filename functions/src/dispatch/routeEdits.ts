@@ -1,16 +1,18 @@
 import {Refusal} from '../../../domain/core/refusal';
 import {addRoute, editRoute, removeRoute} from '../../../domain/dispatch/callables';
 import {workingShiftOf} from '../../../domain/dispatch/personDay';
-import {byHand, changedFields, withStandUp} from '../../../domain/dispatch/routeDetails';
+import {
+  byHand,
+  changedFields,
+  WHERE_AND_WHEN,
+  withStandUp,
+} from '../../../domain/dispatch/routeDetails';
 import {newRoute, routes} from '../../../domain/dispatch/routes';
 import {shiftChangesFor} from '../../../domain/dispatch/routeShift';
 import {handle} from '../core/handlers';
 import {saveShifts} from '../schedule/saveShifts';
 import {personOn} from './lookups';
 import {tellDriver} from './tell';
-
-/** A change to one of these sends the driver somewhere else, or at another time. */
-const WHERE_AND_WHEN = ['stagingLocation', 'standUpTime', 'departureTime'];
 
 export const addRouteHandler = handle(addRoute, async ({change, actor, org, input}) => {
   const {date, code, ...details} = input;

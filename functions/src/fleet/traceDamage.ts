@@ -6,6 +6,7 @@ import {traceDamage, type DamageTrace} from '../../../domain/fleet/callables';
 import {custodyOf, daysInQuestion, type DamageWindow} from '../../../domain/fleet/custody';
 import {damages} from '../../../domain/fleet/damage';
 import {inspections, type Inspection, type Side} from '../../../domain/fleet/inspections';
+import {datedWithin} from '../../../domain/schedule/drafts';
 import {handleInSteps} from '../core/handlers';
 import type {Reader} from '../core/reader';
 
@@ -43,11 +44,7 @@ export const traceDamageHandler = handleInSteps(traceDamage, async ({read, input
   const {first, last} = daysInQuestion(window);
   const vanRoutes = await read.list({
     collection: routes,
-    where: [
-      ['vehicleId', '==', vehicleId],
-      ['date', '>=', first],
-      ['date', '<=', last],
-    ],
+    where: [['vehicleId', '==', vehicleId], ...datedWithin({start: first, end: last})],
   });
   const custody = custodyOf(window, vanRoutes);
   const involved = [before ?? found, found, ...custody].map(each => each.memberId);

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {indexById} from '../../../domain/core/lists';
+import {WHERE_AND_WHEN} from '../../../domain/dispatch/routeDetails';
 import {routes} from '../../../domain/dispatch/routes';
 import {shiftChangesFor} from '../../../domain/dispatch/routeShift';
 import {importedValues} from '../../../domain/imports/importedValues';
@@ -12,8 +13,6 @@ import {tellDriver, type DispatchCall} from '../dispatch/tell';
 import {saveShifts} from '../schedule/saveShifts';
 import {findPeople} from './people';
 import {rememberImported} from './remember';
-
-const WHERE_AND_WHEN = ['stagingLocation', 'standUpTime', 'departureTime'] as const;
 
 function shiftChangesOf(entries: readonly RouteEntry[]): NewShift[] {
   const planned = indexById(entries.map(entry => entry.after));

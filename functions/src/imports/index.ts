@@ -3,7 +3,7 @@ import {importRosterHandler} from './importRoster';
 import {importRoutesHandler} from './importRoutes';
 import {importScheduleHandler} from './importSchedule';
 import {importVehiclesHandler} from './importVehicles';
-import {linkTransporterIdHandler} from './people';
+import {linkTransporterIdHandler} from './linkTransporterId';
 
 export const importsArea: ServerArea = {
   handlers: [

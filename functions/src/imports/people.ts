@@ -1,9 +1,6 @@
 import {members, profiles} from '../../../domain/access/records';
 import {indexById} from '../../../domain/core/lists';
-import {Refusal} from '../../../domain/core/refusal';
-import {linkTransporterId, peopleOf, type Person} from '../../../domain/imports/people';
-import {editPerson} from '../access/membership';
-import {handle} from '../core/handlers';
+import {peopleOf, type Person} from '../../../domain/imports/people';
 import type {Reader} from '../core/reader';
 
 /** Reads one range of ids, so the sorted parts of a long file read each profile once between them. */
@@ -30,12 +27,3 @@ export async function findPeople(
   for (const profile of others) found.set(profile.id, profile);
   return peopleOf(await read.getAll(members, [...found.keys()]), [...found.values()]);
 }
-
-export const linkTransporterIdHandler = handle(linkTransporterId, async call => {
-  const {memberId, transporterId} = call.input;
-  const [holder] = await findPeople(call.change, [transporterId]);
-  if (holder && holder.id !== memberId) {
-    throw new Refusal('imports:errors.idTaken', {name: holder.displayName});
-  }
-  await editPerson(call.change, call, memberId, {transporterId});
-});
