@@ -61,7 +61,6 @@ const SignersTable = ({
               <DataTable
                 label={t('panel.completed')}
                 columns={columns}
-                pageSize={25}
                 view={`${edition.version}/${search}`}
                 rows={rows.filter(({displayName}) => matchesSearch(displayName, search))}
               />
