@@ -3,6 +3,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import {CrashGuard} from '../Components';
+import Deferred from '../Components/layout/Deferred';
 import {useCompany} from '../context/CompanyContext';
 import {useColors} from '../hooks/useColors';
 import {AreasContext} from './area';
@@ -19,18 +20,24 @@ const screens = new Map(
   areas.flatMap(area => Object.entries(area.screens ?? {}) as [string, ComponentType][]),
 );
 
-const guarded = ({children}: {children: ReactNode}): ReactElement => (
-  <CrashGuard>{children}</CrashGuard>
+type Layout = (screen: {children: ReactNode}) => ReactElement;
+
+const atLaunch: Layout = ({children}) => <CrashGuard>{children}</CrashGuard>;
+
+const afterTap: Layout = ({children}) => (
+  <CrashGuard>
+    <Deferred>{children}</Deferred>
+  </CrashGuard>
 );
 
 const Tabs = (): ReactNode => (
-  <Tab.Navigator
-    tabBar={props => <TabBar {...props} />}
-    screenLayout={guarded}
-    screenOptions={{headerShown: false}}>
-    {tabsFor(useCompany()).map(name => {
+  <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{headerShown: false}}>
+    {tabsFor(useCompany()).map((name, index) => {
       const component = screens.get(name);
-      return component && <Tab.Screen key={name} name={name} component={component} />;
+      const layout = index === 0 ? atLaunch : afterTap;
+      return (
+        component && <Tab.Screen key={name} name={name} component={component} layout={layout} />
+      );
     })}
   </Tab.Navigator>
 );
@@ -46,9 +53,9 @@ const CompanyNavigator = (): ReactNode => {
     <AreasContext value={areas}>
       <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
         <Stack.Navigator
-          screenLayout={guarded}
+          screenLayout={afterTap}
           screenOptions={{headerShown: false, cardStyle: {flex: 1}}}>
-          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Tabs" component={Tabs} layout={atLaunch} />
           {[...screens]
             .filter(([name]) => !isTab(company, name))
             .map(([name, component]) => (

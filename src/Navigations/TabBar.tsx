@@ -5,12 +5,14 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text, Touch} from '../Components';
 import {shadow} from '../constant/measures';
 import {useColors} from '../hooks/useColors';
+import {useKeyboardShown} from '../hooks/useKeyboardShown';
 import Slot from './Slot';
 import {TAB_ICONS, type TabName} from './tabs';
 
 const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactNode => {
   const {t} = useTranslation();
   const colors = useColors();
+  if (useKeyboardShown()) return null;
   return (
     <View
       role="tablist"

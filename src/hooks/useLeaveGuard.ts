@@ -1,24 +1,15 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useFeedback} from '../context/FeedbackContext';
+import {useDiscardQuestion} from './useConfirmDiscard';
 
 /** Asks before a screen with unsaved text closes. Returns the way out for after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
-  const {t} = useTranslation();
-  const {confirm} = useFeedback();
+  const ask = useDiscardQuestion();
   const navigation = useNavigation();
   const saved = useRef(false);
 
   usePreventRemove(unsaved, async ({data}) => {
-    const question = {
-      title: t('leave.title'),
-      message: t('leave.message'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('leave.stay'),
-      destructive: true,
-    };
-    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (saved.current || (await ask())) navigation.dispatch(data.action);
   });
 
   return () => {

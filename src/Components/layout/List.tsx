@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER} from '../../constant/measures';
+import {AROUND_KEYBOARD} from './aroundKeyboard';
 
 interface Props<T> {
   items: readonly T[];
@@ -36,7 +37,7 @@ const List = <T extends {id: string}>({
     onEndReached={onEndReached}
     // What arrives at the top, such as a call-out, must come into view.
     maintainVisibleContentPosition={{disabled: true}}
-    keyboardShouldPersistTaps="handled"
+    {...AROUND_KEYBOARD}
     contentContainerStyle={styles.content}
   />
 );

@@ -4,6 +4,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER} from '../../constant/measures';
 import {useColors} from '../../hooks/useColors';
+import {useKeyboardShown} from '../../hooks/useKeyboardShown';
+import {AROUND_KEYBOARD} from './aroundKeyboard';
 import Header from './Header';
 
 interface Props {
@@ -33,13 +35,14 @@ const Screen = ({
   const colors = useColors();
   const {bottom} = useSafeAreaInsets();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const typing = useKeyboardShown();
   return (
     <View
       style={[
         styles.fill,
         {
           backgroundColor: muted ? colors.pageMuted : colors.page,
-          paddingBottom: inTabs ? 0 : bottom,
+          paddingBottom: inTabs || typing ? 0 : bottom,
         },
       ]}>
       {(title !== undefined || heading !== undefined) && (
@@ -51,7 +54,7 @@ const Screen = ({
         <ScrollView
           ref={scrollRef}
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+          {...AROUND_KEYBOARD}
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius} from '../../constant/measures';
 import {useColors} from '../../hooks/useColors';
 import IconButton from '../IconButton';
+import Deferred from '../layout/Deferred';
 import Stack from '../Stack';
 import Text from '../Text';
 import Overlay from './Overlay';
@@ -35,29 +36,31 @@ const Sheet = ({title, children, onClose, holdsInput}: Props): ReactNode => {
         onPress={holdsInput ? undefined : onClose}
         style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
       />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose={!holdsInput}
-        enableContentPanningGesture={!holdsInput}
-        topInset={top + 24}
-        onClose={onClose}
-        handleComponent={Handle}
-        backgroundComponent={null}
-        style={[styles.sheet, {backgroundColor: colors.card}]}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Stack gap={14} style={[styles.content, {paddingBottom: bottom + 20}]}>
-            <Stack row>
-              <Text variant="header" role="heading" grow>
-                {title}
-              </Text>
-              <IconButton icon="close" fill="neutralTint" label={t('close')} onPress={onClose} />
+      <Deferred>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose={!holdsInput}
+          enableContentPanningGesture={!holdsInput}
+          topInset={top + 24}
+          onClose={onClose}
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={[styles.sheet, {backgroundColor: colors.card}]}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Stack gap={14} style={[styles.content, {paddingBottom: bottom + 20}]}>
+              <Stack row>
+                <Text variant="header" role="heading" grow>
+                  {title}
+                </Text>
+                <IconButton icon="close" fill="neutralTint" label={t('close')} onPress={onClose} />
+              </Stack>
+              {children}
             </Stack>
-            {children}
-          </Stack>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Deferred>
     </Overlay>
   );
 };

@@ -1,4 +1,5 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {shallowEqual} from 'react-redux';
 import type {Collection} from '../../../domain/core/collection';
 import type {OwnedRecord} from '../../../domain/core/fields';
 import {useCompany} from '../../context/CompanyContext';
@@ -6,7 +7,6 @@ import {usePhoneServices} from '../../context/ServicesContext';
 import type {Item} from '../../services/outbox/item';
 import type {Outgoing} from '../../services/outbox/outbox';
 import {pendingRecords, type Pending} from '../../services/outbox/pending';
-import {useObserved} from '../useObserved';
 
 type Enqueue = <T extends OwnedRecord>(outgoing: Outgoing<T>) => Promise<string>;
 
@@ -17,20 +17,29 @@ export function useEnqueue(): Enqueue {
   return useCallback<Enqueue>(outgoing => outbox.add(scope, outgoing), [outbox, scope]);
 }
 
-/** This user's items in the open company, including those confirmed in the last minute. */
-export function useOutboxItems(): Item[] {
-  const items = useObserved(usePhoneServices().outbox.items);
+/**
+ * This user's items in the open company, including those confirmed in the last minute. Naming a
+ * collection spares a screen the progress of every other.
+ */
+export function useOutboxItems(collection?: string): Item[] {
+  const {items} = usePhoneServices().outbox;
   const {uid, orgId} = useCompany().scope;
-  return useMemo(
-    () => items.filter(item => item.uid === uid && item.orgId === orgId),
-    [items, uid, orgId],
-  );
+  const select = useMemo(() => {
+    let selected: Item[] = [];
+    return () => {
+      const own = items.get().filter(item => item.uid === uid && item.orgId === orgId);
+      const wanted = collection ? own.filter(item => item.collection === collection) : own;
+      if (!shallowEqual(selected, wanted)) selected = wanted;
+      return selected;
+    };
+  }, [items, uid, orgId, collection]);
+  return useSyncExternalStore(items.subscribe, select);
 }
 
 export function usePending<T extends OwnedRecord>(
   collection: Collection<T>,
   parentId?: string,
 ): Pending<T>[] {
-  const items = useOutboxItems();
+  const items = useOutboxItems(collection.name);
   return useMemo(() => pendingRecords(items, collection, parentId), [items, collection, parentId]);
 }

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Stack, Text} from '../../../Components';
-import {useKeyboardShown} from '../hooks/useKeyboardShown';
+import {useKeyboardShown} from '../../../hooks/useKeyboardShown';
 import VanArt from './VanArt';
 
 /** Gives its room to the form while the keyboard is up. */

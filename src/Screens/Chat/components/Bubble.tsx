@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {Button, Icon, Photo, Stack, Text, Touch, type IconName} from '../../../Components';
 import {radius} from '../../../constant/measures';
 import {usePhoneServices} from '../../../context/ServicesContext';
@@ -113,4 +114,8 @@ const styles = StyleSheet.create({
   photo: {width: 200, height: 150, marginTop: 4},
 });
 
-export default Bubble;
+// Every line is made anew when one message arrives.
+export default memo(
+  Bubble,
+  (before, now) => before.named === now.named && shallowEqual(before.line, now.line),
+);
