@@ -56,6 +56,9 @@ service cloud.firestore {
     function readsAll(orgId, position) { return holds(orgId, position, ['3', '4']); }
     function writesAll(orgId, position) { return holds(orgId, position, ['4']); }
 
+    function isMine(record) {
+      return record.memberId == myId(record.orgId) && isMember(record.orgId);
+    }
     // For a record about one member: theirs to read, and that of those who read everyone's.
     function readsRecord(record, position) {
       return (record.memberId == myId(record.orgId) && readsOwn(record.orgId, position))
@@ -101,7 +104,7 @@ service cloud.firestore {
     function isUuid(value) { return value.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}'); }
 
     function readsReceipt(receipt) {
-      return (receipt.memberId == myId(receipt.orgId) && isMember(receipt.orgId))
+      return isMine(receipt)
         || (receipt.subjectType == 'announcement' && readsAll(receipt.orgId, ANNOUNCEMENTS()))
         || (receipt.subjectType == 'document' && readsAll(receipt.orgId, DOCUMENTS()))
         || (receipt.subjectType == 'coaching' && readsAll(receipt.orgId, COACHING()))
@@ -178,10 +181,6 @@ service cloud.firestore {
 
     // ---- Companies and people ----
 
-    function isOwnDetail(record) {
-      return record.memberId == myId(record.orgId) && isMember(record.orgId);
-    }
-
     match /accounts/{uid} {
       allow get: if request.auth.uid == uid;
     }
@@ -193,10 +192,10 @@ service cloud.firestore {
         || (resource.data.userId == request.auth.uid && isMember(resource.data.orgId));
     }
     match /profiles/{id} {
-      allow read: if isOwnDetail(resource.data) || readsAll(resource.data.orgId, MEMBERS());
+      allow read: if isMine(resource.data) || readsAll(resource.data.orgId, MEMBERS());
     }
     match /phones/{id} {
-      allow read: if isOwnDetail(resource.data)
+      allow read: if isMine(resource.data)
         || (resource.data.hidden == false && readsAll(resource.data.orgId, MEMBERS()));
     }
     match /permissions/{id} {
@@ -289,15 +288,23 @@ service cloud.firestore {
         return id == cursor.memberId + '_' + cursor.channelId
           && cursor.readUpTo >= 0
           && cursor.readUpTo <= request.time.toMillis()
-          && cursor.muted is bool
           && isMyName(cursor.orgId, cursor.readerName);
       }
 
-      allow read: if (resource.data.memberId == myId(resource.data.orgId) && isMember(resource.data.orgId))
+      allow read: if isMine(resource.data)
         || readsChannel(resource.data.orgId, resource.data.channelId);
-      allow create, update: if isOwnedWith(['channelId', 'readerName', 'readUpTo', 'muted'])
+      allow create, update: if isOwnedWith(['channelId', 'readerName', 'readUpTo'])
         && readsChannel(incoming().orgId, incoming().channelId)
         && isWellFormed(incoming());
+    }
+
+    match /chatMutes/{id} {
+      allow read: if isMine(resource.data);
+      allow create, update: if isOwnedWith(['channelIds'])
+        && id == incoming().memberId
+        && incoming().channelIds is list
+        && isText(incoming().channelIds.join(' '), 200000)
+        && isMember(incoming().orgId);
     }
 
     // ---- Dispatch ----
@@ -449,22 +456,18 @@ service cloud.firestore {
 
     // ---- Notifications ----
 
-    function isMineAlone(record) {
-      return record.memberId == myId(record.orgId) && isMember(record.orgId);
-    }
-
     match /notifications/{id} {
-      allow read: if isMineAlone(resource.data);
+      allow read: if isMine(resource.data);
     }
     match /inboxMarks/{id} {
-      allow read: if isMineAlone(resource.data);
+      allow read: if isMine(resource.data);
       allow create, update: if isOwnedWith(['seenUpTo'])
         && id == incoming().memberId
         && isInstant(incoming().seenUpTo)
         && isMember(incoming().orgId);
     }
     match /pushPreferences/{id} {
-      allow read: if isMineAlone(resource.data);
+      allow read: if isMine(resource.data);
       allow create, update: if isOwnedWith(['muted'])
         && id == incoming().memberId
         && incoming().muted is list

@@ -10,7 +10,6 @@ const cursorSchema = ownedRecord.extend({
   readerName: z.string(),
   /** The `sentAt` of the newest message that they have had on screen. */
   readUpTo: instant,
-  muted: z.boolean(),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 export const cursors = defineCollection({name: 'cursors', schema: cursorSchema, replaceable: true});
@@ -18,15 +17,14 @@ export const cursors = defineCollection({name: 'cursors', schema: cursorSchema, 
 export const cursorIdOf = (memberId: string, channelId: string): string =>
   `${memberId}_${channelId}`;
 
-export type Place = Pick<Cursor, 'channelId' | 'readUpTo' | 'muted'>;
+export type Place = Pick<Cursor, 'channelId' | 'readUpTo'>;
 
-/** A place from one person's cursors, stored ones first and unsent ones after. */
+/** A place from one person's cursors, stored and unsent. */
 export function placeIn(channelId: string, own: readonly Place[]): Place {
   const versions = own.filter(cursor => cursor.channelId === channelId);
   return {
     channelId,
     readUpTo: Math.max(0, ...versions.map(cursor => cursor.readUpTo)),
-    muted: versions.at(-1)?.muted ?? false,
   };
 }
 

@@ -1,5 +1,8 @@
 import type {z} from 'zod';
 
+/** Firestore compares a field with at most this many values at a time. */
+export const VALUES_PER_FILTER = 30;
+
 export interface Collection<T> {
   name: string;
   schema: z.ZodType<T>;
@@ -9,7 +12,7 @@ export interface Collection<T> {
   serverTimes?: readonly string[];
   /** Removal leaves a marker, so that `byChange` queries learn of it. */
   tombstones?: boolean;
-  /** The field, never changed, that says whose pulse a write beats: see `pulses.ts`. */
+  /** The field that says whose pulse a write beats, before it and after: see `pulses.ts`. */
   pulseBy?: 'orgId' | 'memberId' | 'driverId';
   /** Its owner may write it again. Other owned records are evidence and never change. */
   replaceable?: boolean;

@@ -23,7 +23,12 @@ const routeSchema = companyRecord.extend({
   sources: z.record(z.string(), z.enum(ROUTE_SOURCES)),
 });
 export type Route = z.infer<typeof routeSchema>;
-export const routes = defineCollection({name: 'routes', schema: routeSchema, tombstones: true});
+export const routes = defineCollection({
+  name: 'routes',
+  pulseBy: 'memberId',
+  schema: routeSchema,
+  tombstones: true,
+});
 
 export const routeIdOf = (orgId: string, date: string, code: string): string =>
   `${orgId}_${date}_${encodeURIComponent(code.toUpperCase())}`;

@@ -50,6 +50,7 @@ export const notifications = defineCollection({
 /** How far a member has read their inbox, by the server's clock. Its id is the member's. */
 export const inboxMarks = defineCollection({
   name: 'inboxMarks',
+  pulseBy: 'memberId',
   schema: ownedRecord.extend({seenUpTo: instant}),
   replaceable: true,
 });

@@ -1,5 +1,9 @@
 import * as logger from 'firebase-functions/logger';
-import {onDocumentCreated} from 'firebase-functions/v2/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/v2/firestore';
 import {HttpsError, onCall, type FunctionsErrorCode} from 'firebase-functions/v2/https';
 import {beforeUserCreated} from 'firebase-functions/v2/identity';
 import {onSchedule} from 'firebase-functions/v2/scheduler';
@@ -41,12 +45,21 @@ export function createFunctions(server: Server): Record<string, unknown> {
       throw new HttpsError('permission-denied', 'Accounts are issued by your company.');
     }),
   };
-  for (const collection of new Set(reactions.map(reaction => reaction.collection))) {
-    const document = `${collectionPath(collection, '{parentId}')}/{id}`;
-    functions[`${collection.name}Arrived`] = onDocumentCreated(
-      {region, document, retry: true},
-      ({data}) => data && serveArrival(server, data).catch(rethrowForRetry),
-    );
+  async function arrive(snapshot: FirebaseFirestore.DocumentSnapshot | undefined): Promise<void> {
+    if (snapshot?.exists) await serveArrival(server, snapshot).catch(rethrowForRetry);
+  }
+  for (const {collection, on} of reactions) {
+    const options = {
+      region,
+      document: `${collectionPath(collection, '{parentId}')}/{id}`,
+      retry: true,
+    };
+    functions[`${collection.name}Arrived`] =
+      on === 'created'
+        ? onDocumentCreated(options, ({data}) => arrive(data))
+        : (on === 'updated' ? onDocumentUpdated : onDocumentWritten)(options, ({data}) =>
+            arrive(data?.after),
+          );
   }
   for (const {name, schedule, run} of jobs) {
     functions[name] = onSchedule({region, schedule, timeZone: 'UTC', timeoutSeconds: 540}, () =>

@@ -8,7 +8,7 @@ import {LiveData} from './data/liveData';
 import {SavedCache} from './data/savedCache';
 import {createCall, type Call} from './firebase/calls';
 import {FirebaseClient, type Backend} from './firebase/client';
-import {answers, Connection} from './firebase/connection';
+import {Connection} from './firebase/connection';
 
 /** Housekeeping waits until the first screens have had the disk. */
 const TIDY_AFTER = 20_000;
@@ -45,7 +45,7 @@ export function createServices({
   const report = (error: unknown): void => crashes.report(error);
   const firebase = new FirebaseClient(backend);
   const session = new Session(firebase.auth, storage, report);
-  const connection = new Connection(() => answers(firebase.origin));
+  const connection = new Connection(() => firebase.probe());
   const saved = new SavedCache(storage, report);
   const data = new LiveData(createFirestoreSource(firebase, report), saved, report);
 

@@ -3,6 +3,7 @@ import {temporaryFile} from '../../dev/headless/memoryFiles';
 import {dispatchChannelIdOf} from '../../domain/chat/channels';
 import {cursorIdOf, cursors} from '../../domain/chat/cursors';
 import {messages} from '../../domain/chat/messages';
+import {chatMutes} from '../../domain/chat/mutes';
 import {addDays} from '../../domain/core/time';
 import {inspections, newInspection} from '../../domain/fleet/inspections';
 import {incidents} from '../../domain/incidents/records';
@@ -108,9 +109,14 @@ export const ACTIONS = {
     return {
       collection: cursors,
       id: cursorIdOf(memberId, channelId),
-      fields: {channelId, readerName: user.name, readUpTo: serial, muted: false},
+      fields: {channelId, readerName: user.name, readUpTo: serial},
     };
   },
+  chatMutes: ({memberId, scope, serial}) => ({
+    collection: chatMutes,
+    id: memberId,
+    fields: {channelIds: [`${scope.orgId}_${serial}`]},
+  }),
   inboxMark: ({memberId, serial}) => ({
     collection: inboxMarks,
     id: memberId,

@@ -39,7 +39,7 @@ export async function seedChat({
     );
     await Promise.all(
       read.map(([reader, ago]) =>
-        readUpTo(company, reader, {channelId, readUpTo: now - ago * MINUTE, muted: false}),
+        readUpTo(company, reader, {channelId, readUpTo: now - ago * MINUTE}),
       ),
     );
   }

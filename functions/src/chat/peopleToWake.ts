@@ -1,7 +1,7 @@
 import {allows, type Need} from '../../../domain/access/permissions';
 import {members, staleAccounts, type Member} from '../../../domain/access/records';
 import type {Channel} from '../../../domain/chat/channels';
-import {cursors} from '../../../domain/chat/cursors';
+import {chatMutes} from '../../../domain/chat/mutes';
 import type {Unstamped} from '../core/change';
 import {staffWho} from '../core/people';
 import type {Reader} from '../core/reader';
@@ -57,13 +57,7 @@ export async function peopleToWake(
 ): Promise<string[]> {
   const [audience, muting] = await Promise.all([
     audienceOf(read, channel, senderId, pair),
-    read.list({
-      collection: cursors,
-      where: [
-        ['channelId', '==', channel.id],
-        ['muted', '==', true],
-      ],
-    }),
+    read.list({collection: chatMutes, where: [['channelIds', 'array-contains', channel.id]]}),
   ]);
   const spared = new Set([senderId, ...muting.map(({memberId}) => memberId)]);
   return audience.filter(memberId => !spared.has(memberId));

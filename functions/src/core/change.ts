@@ -18,7 +18,7 @@ export type Unstamped<T> = Omit<T, 'orgId' | 'updatedAt'>;
  */
 export class Change extends Reader {
   readonly notices: Notice[] = [];
-  private readonly writes: ((transaction: Transaction) => void)[] = [];
+  readonly writes: ((transaction: Transaction) => void)[] = [];
 
   private readonly beats = new Map<string, Record<string, FieldValue>>();
   private readonly edited: {collection: Collection<CompanyRecord>; id: string}[] = [];
@@ -35,6 +35,7 @@ export class Change extends Reader {
     const ref = this.writable(collection, id);
     this.writes.push(transaction => transaction.set(ref, this.stamped(fields)));
     this.beat(collection, fields);
+    if (this.seen.get(ref.path)) this.edited.push({collection, id});
   }
 
   update<T extends CompanyRecord>(
@@ -45,6 +46,7 @@ export class Change extends Reader {
     const ref = this.writable(collection, id);
     this.edited.push({collection, id});
     this.writes.push(transaction => transaction.update(ref, this.stamped(fields)));
+    this.beat(collection, fields);
   }
 
   remove(collection: Collection<CompanyRecord>, id: string): void {

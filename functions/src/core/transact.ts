@@ -60,11 +60,8 @@ export function transactOnce<Result>(
     const earlier = await transaction.get(marker);
     if (earlier.exists) return earlier.get('result') as Result;
     const result = await work(change);
-    transaction.create(marker, {
-      orgId,
-      result,
-      expiresAt: new Date(server.now() + COMPLETION_LIFE),
-    });
+    const expiresAt = new Date(server.now() + COMPLETION_LIFE);
+    change.writes.push(() => transaction.create(marker, {orgId, result, expiresAt}));
     return result;
   });
 }

@@ -5,6 +5,7 @@ import {closeDefectHandler, repairDamageHandler} from './repairs';
 import {reviewInspectionHandler} from './reviewInspection';
 import {saveVanHandler} from './saveVan';
 import {traceDamageHandler} from './traceDamage';
+import {vanEdited} from './vanEdited';
 import {changeVanStatusHandler} from './vehicleStatus';
 
 export const fleetArea: ServerArea = {
@@ -17,5 +18,5 @@ export const fleetArea: ServerArea = {
     traceDamageHandler,
     reviewInspectionHandler,
   ],
-  reactions: [inspectionArrival],
+  reactions: [inspectionArrival, vanEdited],
 };

@@ -1,6 +1,7 @@
 import type {UserRecord} from 'firebase-admin/auth';
 import {needsSecondFactor, ROLES} from '../../../domain/access/permissions';
 import {memberIdOf, type Claims} from '../../../domain/access/records';
+import {VALUES_PER_FILTER} from '../../../domain/core/collection';
 import {chunksOf, groupBy} from '../../../domain/core/lists';
 import {pushPreferences, type Topic} from '../../../domain/notifications/records';
 import {Reader} from '../core/reader';
@@ -8,7 +9,6 @@ import type {Server} from '../core/server';
 import {phonesOf, type RegisteredPhone} from './pushDirectory';
 
 const USERS_PER_LOOKUP = 100;
-const VALUES_PER_FILTER = 30;
 
 export type Audience = Map<string, (RegisteredPhone & {grants: string | undefined})[]>;
 

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {members} from '../../../domain/access/records';
 import {broadcastChannelIdOf, directPairOf} from '../../../domain/chat/channels';
 import {
   Banner,
@@ -15,43 +14,33 @@ import {
 } from '../../Components';
 import {GUTTER} from '../../constant/measures';
 import {useCompany} from '../../context/CompanyContext';
-import {useFeedback} from '../../context/FeedbackContext';
-import {useRecord} from '../../hooks/data/useRecord';
-import {useAction} from '../../hooks/useAction';
 import type {ScreenProps} from '../../Navigations/area';
 import {useNavigate} from '../../Navigations/useNavigate';
-import {savePlace} from '../../services/chat/actions';
 import ChannelMark from './components/ChannelMark';
 import Composer from './components/Composer';
 import MessageList from './components/MessageList';
+import MuteButton from './components/MuteButton';
 import {useChats} from './hooks/useChats';
-import {useParticipant} from './hooks/useParticipant';
+import {usePerson} from './hooks/usePeople';
 import {useThread} from './hooks/useThread';
 
 const ThreadScreen = ({route}: ScreenProps<'Thread'>): ReactNode => {
   const {channelId} = route.params;
   const {t} = useTranslation('chat');
   const {me, org, can} = useCompany();
-  const {toast} = useFeedback();
   const navigate = useNavigate();
-  const participant = useParticipant();
   const chats = useChats();
   const chat = chats.data?.find(({id}) => id === channelId);
-  const place = chats.placeOf(channelId);
-  const thread = useThread(channelId, chats.data && place);
+  const thread = useThread(channelId, chats.data && chats.placeOf(channelId));
 
   // A direct channel isn't stored until its first message.
   const otherId = directPairOf(org.id, channelId).find(memberId => memberId !== me.id);
-  const other = useRecord(members, chat ? null : otherId).data;
+  const other = usePerson(otherId);
   const type = chat?.type ?? 'direct';
   const title = chat?.title ?? other?.displayName;
   const isBroadcast = channelId === broadcastChannelIdOf(org.id);
   const mayPost = isBroadcast ? can('writeAll', 'broadcast') : can('writeOwn', 'chat');
-
-  const toggleMute = useAction(async () => {
-    await savePlace(participant, {...place, muted: !place.muted});
-    toast(t(place.muted ? 'thread.unmuted' : 'muted'), 'accent');
-  });
+  const hasLeft = other?.active === false;
 
   return (
     <Screen
@@ -83,11 +72,7 @@ const ThreadScreen = ({route}: ScreenProps<'Thread'>): ReactNode => {
                 onPress={() => navigate.to('ChatGroup', {channelId})}
               />
             )}
-            <IconButton
-              icon={place.muted ? 'notifications-off' : 'notifications-outline'}
-              label={t(place.muted ? 'thread.unmute' : 'thread.mute')}
-              onPress={toggleMute.run}
-            />
+            <MuteButton channelId={channelId} />
           </>
         )
       }>
@@ -112,13 +97,17 @@ const ThreadScreen = ({route}: ScreenProps<'Thread'>): ReactNode => {
         </Loaded>
       </Stack>
       {thread.status !== 'denied' &&
-        (mayPost ? (
+        (mayPost && !hasLeft ? (
           <Composer channelId={channelId} quickReplies={!isBroadcast} />
         ) : (
           <Stack style={styles.notice}>
             <Banner
               icon="lock-closed-outline"
-              message={t(isBroadcast ? 'thread.staffOnly' : 'thread.readOnly')}
+              message={
+                hasLeft
+                  ? t('thread.hasLeft', {name: other.displayName})
+                  : t(isBroadcast ? 'thread.staffOnly' : 'thread.readOnly')
+              }
             />
           </Stack>
         ))}

@@ -4,9 +4,9 @@ import {pushPreferences, TOPICS, type Topic} from '../../../domain/notifications
 import {Banner, Group, Loaded, Screen, SwitchRow, Text} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useDevice} from '../../context/DeviceContext';
+import {useOwnRecord} from '../../hooks/outbox/useOwnRecord';
 import {useAction} from '../../hooks/useAction';
 import {usePermission} from '../../hooks/usePermission';
-import {useOwnRecord} from './hooks/useOwnRecord';
 import {TOPIC_LOOKS} from './topicLooks';
 
 const NotificationSettingsScreen = (): ReactNode => {

@@ -1,3 +1,5 @@
+import {VALUES_PER_FILTER} from '../../../domain/core/collection';
+import {routes} from '../../../domain/dispatch/routes';
 import {vehicles, type Vehicle} from '../../../domain/fleet/vehicles';
 import {useCompany} from '../../context/CompanyContext';
 import {useList} from '../data/useList';
@@ -5,9 +7,6 @@ import {useMyWork} from '../data/useMyWork';
 import {useRecord} from '../data/useRecord';
 import {useOnline} from '../useOnline';
 import {useInspectionKit} from './useInspectionKit';
-
-/** Firestore compares with at most this many values at a time. */
-const MAX_VANS_AHEAD = 30;
 
 /** As much of a van as this phone has, and this person may read. */
 export type KnownVan = Pick<Vehicle, 'id'> & Partial<Vehicle>;
@@ -17,10 +16,18 @@ export function useRouteVans(): {ids: string[]; vans: Vehicle[]} {
   const {can} = useCompany();
   const work = useMyWork().data;
   const coming = work?.coming.routes.filter(route => route.date >= work.date) ?? [];
-  const ids = [...new Set(coming.flatMap(route => route.vehicleId ?? []))].slice(0, MAX_VANS_AHEAD);
+  const ids = [...new Set(coming.flatMap(route => route.vehicleId ?? []))].slice(
+    0,
+    VALUES_PER_FILTER,
+  );
   const {data: vans = []} = useList(
     ids.length > 0 && can('readOwn', 'fleet')
-      ? {collection: vehicles, where: [['id', 'in', ids]], savedAs: 'myVans'}
+      ? {
+          collection: vehicles,
+          where: [['id', 'in', ids]],
+          savedAs: 'myVans',
+          restsWithMy: routes.name,
+        }
       : null,
   );
   return {ids, vans};

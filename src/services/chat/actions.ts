@@ -41,17 +41,18 @@ export async function sendMessage(
   });
 }
 
-export async function savePlace({outbox, scope, name}: Participant, place: Place): Promise<void> {
+/** One write for all that is on screen, and none if nothing there is new. */
+export async function markRead(
+  {outbox, scope, name}: Participant,
+  place: Place,
+  shown: Message[],
+): Promise<void> {
+  const {channelId} = place;
+  const readerId = memberIdOf(scope.orgId, scope.uid);
+  if (unreadAmong(shown, readerId, place) === 0) return;
   await outbox.add(scope, {
     collection: cursors,
-    id: cursorIdOf(memberIdOf(scope.orgId, scope.uid), place.channelId),
-    fields: {...place, readerName: name},
+    id: cursorIdOf(readerId, channelId),
+    fields: {channelId, readerName: name, readUpTo: Math.max(...shown.map(({sentAt}) => sentAt))},
   });
-}
-
-/** One write for all that is on screen, and none if nothing there is new. */
-export async function markRead(reader: Participant, place: Place, shown: Message[]): Promise<void> {
-  const {orgId, uid} = reader.scope;
-  if (unreadAmong(shown, memberIdOf(orgId, uid), place) === 0) return;
-  await savePlace(reader, {...place, readUpTo: Math.max(...shown.map(({sentAt}) => sentAt))});
 }

@@ -1,6 +1,6 @@
 import type {Action, Resource} from '../../../domain/access/permissions';
 import {channels, EVERYONE_WITH, type Channel} from '../../../domain/chat/channels';
-import {cursors, type Cursor} from '../../../domain/chat/cursors';
+import {cursors, readersOf, type Cursor} from '../../../domain/chat/cursors';
 import {messages, type Message} from '../../../domain/chat/messages';
 import type {LiveQuery} from '../data/liveQuery';
 import type {TimelineQuery} from '../data/timeline';
@@ -37,11 +37,13 @@ export const threadQuery = (channelId: string): TimelineQuery<Message> => ({
 });
 
 /** Enough for a sender's ticks in a channel of any size: one of the two is someone else's. */
-export const furthestReadersQuery = (channelId: string): LiveQuery<Cursor> => ({
+export const furthestReadersQuery = (latestSent: Message): LiveQuery<Cursor> => ({
   collection: cursors,
-  where: [['channelId', '==', channelId]],
+  where: [['channelId', '==', latestSent.channelId]],
   orderBy: [['readUpTo', 'desc']],
   limit: 2,
+  savedAs: `furthestReaders/${latestSent.channelId}`,
+  until: {about: latestSent.id, isMet: found => readersOf(latestSent, found).length > 0},
 });
 
 export const readersQuery = ({channelId, sentAt}: Message): LiveQuery<Cursor> => ({

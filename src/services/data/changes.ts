@@ -2,7 +2,7 @@ import {describeQuery, type AnyQuery, type StoredRecord} from './liveQuery';
 import type {Beat} from './resting';
 
 /** A write is stamped a moment before it commits, so a slightly older stamp may still appear. */
-const COMMIT_LAG = 5000;
+export const COMMIT_LAG = 5000;
 
 /** How far a `byChange` query has read. */
 export interface Mark {
@@ -22,6 +22,8 @@ export interface Snapshot {
   records: StoredRecord[];
   /** Every document in the answer, tombstones included. */
   stamps: StoredRecord[];
+  /** A time that the server's clock had passed when it was asked. */
+  askedAt: number;
 }
 
 export const changesSince = (base: Result, query: AnyQuery): AnyQuery => ({
@@ -40,7 +42,11 @@ function newestFirst(records: StoredRecord[], {orderBy, limit}: AnyQuery): Store
 }
 
 /** Lays what changed since `base.mark` over `base`. */
-export function applyChanges(base: Result, query: AnyQuery, {records, stamps}: Snapshot): Result {
+export function applyChanges(
+  base: Result,
+  query: AnyQuery,
+  {records, stamps, askedAt}: Snapshot,
+): Result {
   const changed = new Set(stamps.map(stamp => stamp.id));
   const newestBefore = base.mark?.newest ?? 0;
   const newest = stamps.reduce((latest, {updatedAt}) => Math.max(latest, updatedAt), newestBefore);
@@ -53,7 +59,7 @@ export function applyChanges(base: Result, query: AnyQuery, {records, stamps}: S
     mark: {
       query: describeQuery(query),
       newest,
-      settled: Math.max(newestBefore, newest - COMMIT_LAG),
+      settled: Math.max(newestBefore, Math.max(newest, askedAt) - COMMIT_LAG),
     },
   };
 }

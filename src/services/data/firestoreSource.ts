@@ -34,7 +34,8 @@ function build(sdk: typeof lite, db: lite.Firestore, orgId: string, query: AnyQu
   );
 }
 
-const snapshotOf = (parsed: Parsed[]): Snapshot => ({
+const snapshotOf = (askedAt: number, parsed: Parsed[]): Snapshot => ({
+  askedAt,
   records: parsed.flatMap(({record}) => record ?? []),
   stamps: parsed.map(({stamp}) => stamp),
 });
@@ -60,7 +61,7 @@ export function createFirestoreSource(
 
   return {
     listen(orgId, query, onSnapshot, onError) {
-      const db = client.listener;
+      const {listener: db, serverTime: askedAt} = client;
       const options = {includeMetadataChanges: true};
       if (query.id) {
         const ref = full.doc(db, collectionPath(query.collection, query.parentId), query.id);
@@ -68,7 +69,8 @@ export function createFirestoreSource(
           ref,
           options,
           document => {
-            if (!document.metadata.fromCache) onSnapshot(snapshotOf([parse(query, document)]));
+            if (!document.metadata.fromCache)
+              onSnapshot(snapshotOf(askedAt, [parse(query, document)]));
           },
           onError,
         );
@@ -83,13 +85,19 @@ export function createFirestoreSource(
             else parsed.set(doc.id, parse(query, doc));
           }
           if (!answer.metadata.fromCache)
-            onSnapshot(snapshotOf(answer.docs.flatMap(doc => parsed.get(doc.id) ?? [])));
+            onSnapshot(
+              snapshotOf(
+                askedAt,
+                answer.docs.flatMap(doc => parsed.get(doc.id) ?? []),
+              ),
+            );
         },
         onError,
       );
     },
 
     async fetch(orgId, query) {
+      const askedAt = client.serverTime;
       const documents: Promise<Document[]> = query.id
         ? lite
             .getDoc(
@@ -98,6 +106,7 @@ export function createFirestoreSource(
             .then(document => [document])
         : lite.getDocs(build(lite, client.lite, orgId, query)).then(answer => answer.docs);
       return snapshotOf(
+        askedAt,
         (await withDeadline(documents, FETCH_DEADLINE)).map(document => parse(query, document)),
       );
     },

@@ -37,7 +37,10 @@ interface Watch {
   /** Undefined until the disk has been read. React Query drops its copy when no screen shows it. */
   entry?: Entry;
   stop?: () => void;
-  fetchAhead?: () => void;
+  /** Whether an urgent query has been read directly since it opened or signal returned. */
+  fetched?: boolean;
+  /** Counts answers and restarts, so that a direct read which one has overtaken is dropped. */
+  turn: number;
   linger?: ReturnType<typeof setTimeout>;
 }
 
@@ -56,7 +59,7 @@ export class LiveData {
 
   watch(scope: Scope, query: AnyQuery): () => void {
     const key = cacheKeyOf(scope, query);
-    const watch = this.watches.get(key) ?? this.open(key, {scope, query, watchers: 0});
+    const watch = this.watches.get(key) ?? this.open(key, {scope, query, watchers: 0, turn: 0});
     watch.watchers += 1;
     clearTimeout(watch.linger);
     if (describeQuery(watch.query) !== describeQuery(query)) {
@@ -102,7 +105,7 @@ export class LiveData {
 
   /** For when signal returns. */
   catchUp(): void {
-    for (const watch of this.watches.values()) watch.fetchAhead?.();
+    for (const watch of this.watches.values()) watch.fetched = false;
     this.retryFailed();
   }
 
@@ -131,7 +134,8 @@ export class LiveData {
     this.queryClient.setQueryData([key], entry);
     if (watch.query.collection !== pulses) return;
     for (const [otherKey, other] of this.watches) {
-      if (other.query.collection.pulseBy && !other.entry?.failure) this.listen(otherKey, other);
+      if (audienceOf(other.scope, other.query) && !other.entry?.failure)
+        this.listen(otherKey, other);
     }
   }
 
@@ -140,7 +144,6 @@ export class LiveData {
     void Promise.resolve(this.entry(key)?.result ?? this.saved.read(key)).then(result => {
       if (this.watches.get(key) !== watch) return;
       this.publish(key, watch, {result});
-
       this.listen(key, watch);
     });
     return watch;
@@ -154,47 +157,47 @@ export class LiveData {
 
   private stopListening(watch: Watch): void {
     watch.stop?.();
-    watch.stop = watch.fetchAhead = undefined;
+    watch.stop = undefined;
+    watch.fetched = false;
+    watch.turn += 1;
   }
 
   private listen(key: string, watch: Watch, {woken = false} = {}): void {
-    const {scope, query} = watch;
-    if (watch.stop || !watch.entry || scope.uid !== this.uid) return;
-
-    const held = this.entry(key)?.result;
+    const {scope, query, entry} = watch;
     const heard = this.entry(cacheKeyOf(scope, pulsesQuery(scope)));
+    const awaitsPulses = audienceOf(scope, query) && !heard && !woken;
+    if (!entry || awaitsPulses || scope.uid !== this.uid) return;
+
+    const held = entry.result;
+    if (held && query.until?.isMet(held.records)) return;
     const beat = beatOf(scope, query, heard?.failure ? undefined : heard?.result);
-    const awaitsPulses = audienceOf(scope, query) && !heard;
-    if (!woken && !watch.entry.failure && (awaitsPulses || mayRest(held?.beat, beat))) return;
-
     const base = held?.mark?.query === describeQuery(query) ? held : {records: []};
-
     const asked = query.byChange ? changesSince(base, query) : query;
-    let answers = 0;
     const accept = (snapshot: Snapshot): void => {
-      answers += 1;
+      watch.turn += 1;
       const found = query.byChange
         ? applyChanges(base, query, snapshot)
         : {records: snapshot.records};
       const result = {...found, beat};
+      if (query.until?.isMet(result.records)) this.stopListening(watch);
       this.publish(key, watch, {result});
       this.saved.write(key, result);
     };
-    const stop = this.source.listen(scope.orgId, asked, accept, error =>
-      this.fail(key, watch, error),
-    );
-    watch.stop = stop;
-    if (!query.urgent) return;
 
-    watch.fetchAhead = () => {
-      const answersBefore = answers;
+    if (!watch.stop && (woken || entry.failure || !mayRest(held?.beat, beat))) {
+      watch.stop = this.source.listen(scope.orgId, asked, accept, error =>
+        this.fail(key, watch, error),
+      );
+    }
+    if (query.urgent && !watch.fetched) {
+      const {turn} = watch;
+      watch.fetched = true;
       this.source.fetch(scope.orgId, asked).then(
-        snapshot => answers === answersBefore && watch.stop === stop && accept(snapshot),
-        // The listener meets the same failure, and deals with it.
+        snapshot => watch.turn === turn && accept(snapshot),
+        // The listener, or the pulses', meets the same failure and deals with it.
         () => undefined,
       );
-    };
-    watch.fetchAhead();
+    }
   }
 
   private fail(key: string, watch: Watch, error: unknown): void {

@@ -25,8 +25,12 @@ export interface LiveQuery<T, Field = keyof T & string> extends Query<T, Field> 
    * change, and be ordered by a server time, newest first, then by numbers.
    */
   byChange?: boolean;
-  /** Also read it once directly, in one round trip where a new listener takes four. It costs double. */
+  /** Read it directly on opening, even if it rests: one round trip, where a new listener takes four. */
   urgent?: boolean;
+  /** Names a count in this person's own pulse that the server also beats for these records. */
+  restsWithMy?: string;
+  /** Stop following once the result says all that is wanted `about` something. */
+  until?: {about: string; isMet(records: T[]): boolean};
 }
 
 export type AnyQuery = LiveQuery<StoredRecord, string>;

@@ -5,7 +5,7 @@ import type {Result} from './changes';
 import {describeQuery, type AnyQuery, type Scope} from './liveQuery';
 
 /** What was changed behind the server's back, as by restoring a backup, shows within this time. */
-const LONGEST_REST = DAY * 0.75;
+export const LONGEST_REST = 7 * DAY;
 
 /** The state of its pulse that a result is at least as new as. */
 export interface Beat {
@@ -22,15 +22,14 @@ export const pulsesQuery = ({orgId, uid}: Scope): AnyQuery => ({
 /** Whose pulse covers everything that the query can return, if anyone's does. */
 export function audienceOf(
   {orgId, uid}: Scope,
-  {collection: {pulseBy}, where = []}: AnyQuery,
+  {collection: {pulseBy}, where = [], restsWithMy}: AnyQuery,
 ): string | undefined {
   if (pulseBy === 'orgId') return orgId;
   const me = memberIdOf(orgId, uid);
-  return where.some(
+  const onlyMine = where.some(
     ([field, operator, value]) => field === pulseBy && operator === '==' && value === me,
-  )
-    ? me
-    : undefined;
+  );
+  return onlyMine || restsWithMy ? me : undefined;
 }
 
 export function beatOf(scope: Scope, query: AnyQuery, known: Result | undefined): Beat | undefined {
@@ -38,7 +37,7 @@ export function beatOf(scope: Scope, query: AnyQuery, known: Result | undefined)
   if (!audience || !known) return undefined;
   const pulse = (known.records as Pulse[]).find(({id}) => id === audience);
   return {
-    of: `${pulse?.beats[query.collection.name] ?? 0} ${describeQuery(query)}`,
+    of: `${pulse?.beats[query.restsWithMy ?? query.collection.name] ?? 0} ${describeQuery(query)}`,
     heardAt: Date.now(),
   };
 }

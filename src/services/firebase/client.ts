@@ -14,6 +14,8 @@ import {
 import {getFunctions, type Functions} from 'firebase/functions';
 import {REGION} from '../../../domain/core/callable';
 
+const PROBE_DEADLINE = 6000;
+
 /** Which Firebase project to talk to, and how. */
 export interface Backend {
   options: FirebaseOptions;
@@ -34,6 +36,8 @@ export class FirebaseClient {
   readonly lite: LiteFirestore;
   readonly functions: Functions;
   readonly origin: string;
+  /** The server's clock at its last answer to a probe. A browser hides it from another origin. */
+  serverTime = 0;
   private listening: Firestore | undefined;
 
   constructor({options, persistence, appName, origin, prepareAuth}: Backend) {
@@ -51,6 +55,25 @@ export class FirebaseClient {
   /** The full SDK, for listeners only. */
   get listener(): Firestore {
     return (this.listening ??= initializeFirestore(this.app, this.settings()));
+  }
+
+  /** Any answer from the origin will do, and costs no read. */
+  async probe(): Promise<boolean> {
+    const request = new AbortController();
+    const timer = setTimeout(() => request.abort(), PROBE_DEADLINE);
+    try {
+      const {headers} = await fetch(`${this.origin}/generate_204`, {
+        method: 'HEAD',
+        mode: 'no-cors',
+        signal: request.signal,
+      });
+      this.serverTime = Date.parse(headers.get('date') ?? '') || 0;
+      return true;
+    } catch {
+      return false;
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   /** Left alone, listeners take half a minute to notice that the link is back. */

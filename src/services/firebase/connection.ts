@@ -1,27 +1,8 @@
 import type {Network} from '../../device/ports/network';
 import {Observable} from '../../lib/observable';
 
-const PROBE_DEADLINE = 6000;
 const PROBE_WHILE_ONLINE = 15_000;
 const PROBE_WHILE_OFFLINE = 2000;
-
-/** Any answer from the origin will do, and costs no read. */
-export async function answers(origin: string): Promise<boolean> {
-  const request = new AbortController();
-  const timer = setTimeout(() => request.abort(), PROBE_DEADLINE);
-  try {
-    await fetch(`${origin}/generate_204`, {
-      method: 'HEAD',
-      mode: 'no-cors',
-      signal: request.signal,
-    });
-    return true;
-  } catch {
-    return false;
-  } finally {
-    clearTimeout(timer);
-  }
-}
 
 /** "Offline" means that our server doesn't answer: a phone shows bars on a link that is dead. */
 export class Connection {

@@ -1,6 +1,7 @@
-import {readUpTo, say} from '../../../dev/sample/chatting';
+import {say} from '../../../dev/sample/chatting';
 import {saveGroup} from '../../../domain/chat/callables';
 import {channels, directChannelIdOf, dispatchChannelIdOf} from '../../../domain/chat/channels';
+import {chatMutes} from '../../../domain/chat/mutes';
 import {registerPush} from '../../../domain/notifications/callables';
 import {peopleToWake} from '../../../functions/src/chat/peopleToWake';
 import {createTeam} from '../../support/team';
@@ -58,7 +59,11 @@ describe('channels @comms', () => {
     const woken = async sender => new Set(await peopleToWake(company.read, channel, sender.id, []));
     for (const person of [owner, dispatcher, driver, colleague])
       await company.call(person, registerPush, {token: person.uid, language: 'en'});
-    await readUpTo(company, colleague, {channelId: channel.id, readUpTo: 1, muted: true});
+    await company.arrive(colleague, {
+      collection: chatMutes,
+      id: colleague.id,
+      fields: {channelIds: [channel.id]},
+    });
 
     expect(await woken(driver)).toEqual(new Set([owner.id, dispatcher.id]));
     expect(await woken(dispatcher)).toEqual(new Set([owner.id, driver.id]));

@@ -46,7 +46,7 @@ beforeEach(() => {
     sdk.connectFirestoreEmulator(db, HOST, ports.firestore, {mockUserToken: 'owner'});
     return db;
   };
-  client = {listener: connect(full), lite: connect(lite)};
+  client = {listener: connect(full), lite: connect(lite), serverTime: 0};
   reads = 0;
   phones = [];
 });
@@ -112,10 +112,11 @@ test('a 5,000-message thread opens with 30 reads, and reopens with what is new @
 });
 
 test.each([5, 20])(
-  '%i members read 10 broadcasts in 11 reads and 1 write each at most @comms',
+  '%i members read 10 broadcasts in 10 reads and 1 write each, and the sender in 1 @comms',
   async size => {
     await fillThread(company, sender, channelId, 10);
-    await phoneOf(sender).open(furthestReadersQuery(channelId));
+    const [latest] = await company.read.list(threadQuery(channelId));
+    await phoneOf(sender).open(furthestReadersQuery(latest));
 
     for (let index = 0; index < size; index += 1) {
       const phone = phoneOf(personOf(`reader${index}`));
@@ -123,7 +124,6 @@ test.each([5, 20])(
       expect(phone.outbox.items.get()).toHaveLength(1);
       await createFirestoreTransport(client.lite).commit(phone.outbox.items.get());
     }
-    expect(reads).toBeGreaterThan(10 * size);
-    expect(reads).toBeLessThanOrEqual(11 * size);
+    expect(reads).toBe(10 * size + 1);
   },
 );

@@ -42,7 +42,6 @@ const mayMark = (person, channelId, more = {}, id = cursorIdOf(person.id, channe
     channelId,
     readerName: person.name,
     readUpTo: 1,
-    muted: false,
     ...more,
   });
 

@@ -2,8 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {pulses} from '../../../domain/core/pulses';
 import {shiftIdOf, shifts} from '../../../domain/schedule/shifts';
 import {routes} from '../../../domain/dispatch/routes';
+import {vehicles} from '../../../domain/fleet/vehicles';
 import {notifications} from '../../../domain/notifications/records';
 import {transactOnce} from '../../../functions/src/core/transact';
+import {serveArrival} from '../../../functions/src/serve';
 import {createTeam} from '../../support/team';
 
 test('another company’s record reads as missing and cannot be written', async () => {
@@ -48,4 +50,22 @@ test('every kind of write beats the pulse of the member it is about, and no othe
   expect(await company.read.getAll(pulses, [driver.id, colleague.id])).toMatchObject([
     {audience: driver.id, beats: {shifts: 3}},
   ]);
+});
+
+test('a route beats for the driver who loses it and the one who gains it, and so does its van', async () => {
+  const {company, driver, colleague, addRoute, addVan} = await createTeam();
+  const van = await addVan('V-1');
+  const {id} = await addRoute('CX1', {memberId: driver.id, vehicleId: van.id});
+  const beats = async () =>
+    (await company.read.getAll(pulses, [driver.id, colleague.id])).map(pulse => pulse.beats.routes);
+
+  await company.change(change => change.update(routes, id, {memberId: colleague.id}));
+  expect(await beats()).toEqual([2, 1]);
+  await company.change(change => change.update(vehicles, van.id, {status: 'grounded'}));
+  await serveArrival(company.server, await company.server.db.doc(`vehicles/${van.id}`).get());
+  expect(await beats()).toEqual([2, 2]);
+  await company.change(async change =>
+    change.set(routes, {...(await change.require(routes, id)), memberId: driver.id}),
+  );
+  expect(await beats()).toEqual([3, 3]);
 });

@@ -51,7 +51,7 @@ describe('chat @comms', () => {
 
   test('unread counts leave out one’s own messages, and follow an unsent cursor', () => {
     const recent = [message('c', 'you', 30), message('b', 'me', 20), message('a', 'you', 10)];
-    const stored = {channelId: 'x', readUpTo: 10, muted: false};
+    const stored = {channelId: 'x', readUpTo: 10};
     expect(unreadAmong(recent, 'me', placeIn('x', []))).toBe(2);
     expect(unreadAmong(recent, 'me', placeIn('x', [stored]))).toBe(1);
     expect(unreadAmong(recent, 'me', placeIn('x', [stored, {...stored, readUpTo: 30}]))).toBe(0);

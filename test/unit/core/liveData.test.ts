@@ -10,14 +10,17 @@ const record = (id, updatedAt) => ({id, updatedAt});
 
 async function openApp(storage, query, scope = SCOPE) {
   const listens = [];
+  const fetches = [];
   const source = {
+    fetch: () => new Promise(resolve => fetches.push(records => resolve({records}))),
     listen(_orgId, asked, onSnapshot, fail) {
       const stop = jest.fn();
       listens.push({
         asked,
         stop,
         fail,
-        answer: (records, removed = []) => onSnapshot({records, stamps: [...records, ...removed]}),
+        answer: (records, removed = [], askedAt = 0) =>
+          onSnapshot({records, stamps: [...records, ...removed], askedAt}),
       });
       return stop;
     },
@@ -27,7 +30,14 @@ async function openApp(storage, query, scope = SCOPE) {
   const unwatch = data.watch(scope, query);
   await pass();
   const entry = () => data.queryClient.getQueryData([cacheKeyOf(scope, query)]);
-  return {data, listens, unwatch, entry, shown: () => entry()?.result?.records.map(({id}) => id)};
+  return {
+    data,
+    listens,
+    fetches,
+    unwatch,
+    entry,
+    shown: () => entry()?.result?.records.map(({id}) => id),
+  };
 }
 
 let storage;
@@ -69,6 +79,33 @@ test('by change, it asks only for what is newer, and applies edits and removals'
     [record('removed', 96_000)],
   );
   expect(app.shown()).toEqual(['kept', 'edited', 'committed late']);
+});
+
+test('by change, it doesn’t ask again for what the server’s clock has left behind', async () => {
+  const query = {collection: routes, byChange: true};
+  (await openApp(storage, query)).listens[0].answer([record('a', 90_000)], [], 100_000);
+  await pass();
+  expect((await openApp(storage, query)).listens[0].asked.where).toEqual([
+    ['updatedAt', '>', 95_000],
+  ]);
+});
+
+test('a query stops once its condition is met, and starts for the next', async () => {
+  const until = about => ({
+    collection: routes,
+    savedAs: 'awaited',
+    until: {about, isMet: records => records.some(({id}) => id === about)},
+  });
+  const [listener] = (await openApp(storage, until('b'))).listens;
+  listener.answer([record('a', 1)]);
+  expect(listener.stop).not.toHaveBeenCalled();
+  listener.answer([record('b', 2)]);
+  expect(listener.stop).toHaveBeenCalled();
+  await pass();
+
+  const reopened = await openApp(storage, until('b'));
+  expect([reopened.shown(), reopened.listens]).toEqual([['b'], []]);
+  expect((await openApp(storage, until('c'))).listens).toHaveLength(1);
 });
 
 test('by change with a limit, it keeps the newest', async () => {
@@ -129,6 +166,30 @@ describe('a query with a pulse', () => {
     expect(listenedTo(app)).toEqual(['pulses', 'shifts']);
   });
 
+  test('is read once directly when urgent, and a late answer undoes nothing', async () => {
+    const app = await openApp(storage, {...query, urgent: true});
+    app.data.watch(SCOPE, {...query, urgent: true});
+    listenerOf(app, 'shifts').answer([record('new', 2)]);
+    app.fetches[0]([record('old', 1)]);
+    await pass();
+    expect([app.shown(), app.fetches.length]).toEqual([['new'], 1]);
+
+    const reopened = await openApp(storage, {...query, urgent: true});
+    reopened.fetches[0]([record('newest', 3)]);
+    await pass();
+    expect([reopened.shown(), listenedTo(reopened)]).toEqual([['newest'], ['pulses']]);
+  });
+
+  test('wakes what is shown with it', async () => {
+    const vans = {collection: {name: 'vans'}, restsWithMy: 'shifts'};
+    listenerOf(await openApp(storage, vans), 'vans').answer([record('van', 1)]);
+    await pass();
+    const app = await openApp(storage, vans);
+    expect(listenedTo(app)).toEqual(['pulses']);
+    listenerOf(app, 'pulses').answer(pulse({shifts: 2}));
+    expect(listenedTo(app)).toEqual(['pulses', 'vans']);
+  });
+
   test('does not rest after its listener failed', async () => {
     const app = await openApp(storage, query);
     app.data.wake('shifts');
@@ -140,7 +201,7 @@ describe('a query with a pulse', () => {
   test.each([
     ['the pulse fails', app => listenerOf(app, 'pulses').fail({code: 'internal'})],
     ['this phone writes to it', app => app.data.wake('shifts')],
-    ['a day has passed', app => pass(86_400_000).then(() => app.data.retryFailed())],
+    ['a week has passed', app => pass(7 * 86_400_000).then(() => app.data.retryFailed())],
   ])('listens again when %s', async (_cause, happen) => {
     const app = await openApp(storage, query);
     await happen(app);

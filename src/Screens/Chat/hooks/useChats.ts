@@ -2,10 +2,12 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {latestFirst, stillJoined, type Channel} from '../../../../domain/chat/channels';
 import {cursors, placeIn, unreadAmong, type Place} from '../../../../domain/chat/cursors';
+import {chatMutes} from '../../../../domain/chat/mutes';
 import {groupBy} from '../../../../domain/core/lists';
 import {useCompany} from '../../../context/CompanyContext';
 import {useList} from '../../../hooks/data/useList';
 import {usePending} from '../../../hooks/outbox/useOutbox';
+import {useOwnRecord} from '../../../hooks/outbox/useOwnRecord';
 import {combine, type Loadable} from '../../../lib/loadable';
 import {myChannelsQuery, myCursorsQuery} from '../../../services/chat/queries';
 
@@ -26,6 +28,7 @@ export function useChats(): Chats {
   const held = useList(myChannelsQuery(me.id, can));
   const stored = useList(myCursorsQuery(me.id));
   const unsent = usePending(cursors);
+  const mutedIds = useOwnRecord(chatMutes).data?.channelIds;
 
   return useMemo(() => {
     const own = groupBy([...(stored.data ?? []), ...unsent], cursor => cursor.channelId);
@@ -43,11 +46,12 @@ export function useChats(): Chats {
         both.data &&
         stillJoined(both.data.held)
           .sort(latestFirst)
-          .map(channel => {
-            const place = placeOf(channel.id);
-            const unread = unreadAmong(channel.recent, me.id, place);
-            return {...channel, title: titleOf(channel), unread, muted: place.muted};
-          }),
+          .map(channel => ({
+            ...channel,
+            title: titleOf(channel),
+            unread: unreadAmong(channel.recent, me.id, placeOf(channel.id)),
+            muted: mutedIds?.includes(channel.id) ?? false,
+          })),
     };
-  }, [held, stored, unsent, me.id, t]);
+  }, [held, stored, unsent, mutedIds, me.id, t]);
 }

@@ -3,6 +3,7 @@ import {searchable} from '../../../../domain/core/text';
 import {useCompany} from '../../../context/CompanyContext';
 import {useMembers} from '../../../hooks/data/useDirectory';
 import {useList} from '../../../hooks/data/useList';
+import {useRecord} from '../../../hooks/data/useRecord';
 import type {Loadable} from '../../../lib/loadable';
 
 const SHOWN = 25;
@@ -36,4 +37,11 @@ export function usePeople(search: string): Loadable<Member[]> & {partial: boolea
       person => person.active && person.id !== me.id && person.searchName.includes(start),
     ),
   };
+}
+
+export function usePerson(memberId: string | undefined): Member | undefined {
+  const holdsDirectory = useCompany().can('readAll', 'members');
+  const {byId} = useMembers(holdsDirectory && memberId !== undefined);
+  const asked = useRecord(members, holdsDirectory ? null : memberId).data;
+  return asked ?? byId.get(memberId ?? '');
 }

@@ -18,8 +18,8 @@ export function useThread(channelId: string, place: Place | undefined): Paged<Th
   const timeline = useTimeline(threadQuery(channelId));
   const unsent = usePending(messages, channelId);
   const stored = timeline.data;
-  const hasSent = stored?.some(message => message.memberId === me.id);
-  const cursors = useList(hasSent ? furthestReadersQuery(channelId) : null).data;
+  const latestSent = stored?.find(message => message.memberId === me.id);
+  const cursors = useList(latestSent ? furthestReadersQuery(latestSent) : null).data;
   useMarkRead(place, stored);
 
   // The oldest message waits for the page before it, which decides its divider: else it would jump.

@@ -1,3 +1,4 @@
+import {VALUES_PER_FILTER} from '../../../../domain/core/collection';
 import {incidents, openCase, type IncidentCase} from '../../../../domain/incidents/records';
 import {useCompany} from '../../../context/CompanyContext';
 import {useMembers} from '../../../hooks/data/useDirectory';
@@ -6,9 +7,6 @@ import {useInspectionKit} from '../../../hooks/fleet/useInspectionKit';
 import {usePending} from '../../../hooks/outbox/useOutbox';
 import type {SyncState} from '../../../services/outbox/item';
 import {casesQuery} from './casesQuery';
-
-/** Firestore's limit for one `in` filter. */
-const MAX_IDS = 30;
 
 /** It has a `syncState` until the server has opened its case. */
 export type ShownCase = IncidentCase & {syncState?: SyncState};
@@ -20,7 +18,9 @@ export function useUnsentCases(): ShownCase[] {
   const reports = usePending(incidents);
   const sentIds = reports.filter(({recordSent}) => recordSent).map(({id}) => id);
   const opened = useList(
-    sentIds.length > 0 ? casesQuery(company, ['incidentId', 'in', sentIds.slice(-MAX_IDS)]) : null,
+    sentIds.length > 0
+      ? casesQuery(company, ['incidentId', 'in', sentIds.slice(-VALUES_PER_FILTER)])
+      : null,
   );
   const people = useMembers(reports.some(({driverId}) => driverId !== me.id));
   const vans = useInspectionKit(reports.some(({vehicleId}) => vehicleId)).data?.vans;

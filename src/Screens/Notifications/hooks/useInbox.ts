@@ -7,8 +7,8 @@ import {
 } from '../../../../domain/notifications/records';
 import {useCompany} from '../../../context/CompanyContext';
 import {useList} from '../../../hooks/data/useList';
+import {useOwnRecord} from '../../../hooks/outbox/useOwnRecord';
 import {combine, type Loadable} from '../../../lib/loadable';
-import {useOwnRecord} from './useOwnRecord';
 
 export interface Inbox {
   /** This week's and last week's, newest first. */

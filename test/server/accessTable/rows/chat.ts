@@ -8,6 +8,7 @@ import {
 } from '../../../../domain/chat/channels';
 import {cursorIdOf, cursors} from '../../../../domain/chat/cursors';
 import {messages} from '../../../../domain/chat/messages';
+import {chatMutes} from '../../../../domain/chat/mutes';
 import {files} from '../../../../domain/files/records';
 import {MEMBERS, STAFF, type AccessRows} from '../table';
 
@@ -56,7 +57,6 @@ const rowsIn = ([name, channelOf, readers]) =>
           channelId,
           readerName: team.driver.name,
           readUpTo: 1,
-          muted: false,
         };
       },
     },
@@ -74,6 +74,15 @@ const rowsIn = ([name, channelOf, readers]) =>
 
 export const chatRows: AccessRows = {
   collections: [
+    {
+      collection: chatMutes,
+      example: ({company, driver}) => ({
+        id: driver.id,
+        channelIds: [dispatchChannelIdOf(company.orgId)],
+      }),
+      readers: ['self'],
+      owned: true,
+    },
     {
       collection: channels,
       about: 'for dispatch',

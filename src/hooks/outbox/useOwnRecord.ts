@@ -1,11 +1,11 @@
-import type {Collection} from '../../../../domain/core/collection';
-import type {OwnedRecord} from '../../../../domain/core/fields';
-import {useCompany} from '../../../context/CompanyContext';
-import {useFirst} from '../../../hooks/data/useRecord';
-import {useEnqueue, usePending} from '../../../hooks/outbox/useOutbox';
-import {useShowError} from '../../../hooks/useAction';
-import type {Loadable} from '../../../lib/loadable';
-import type {Outgoing} from '../../../services/outbox/outbox';
+import type {Collection} from '../../../domain/core/collection';
+import type {OwnedRecord} from '../../../domain/core/fields';
+import {useCompany} from '../../context/CompanyContext';
+import {useFirst} from '../data/useRecord';
+import {useEnqueue, usePending} from './useOutbox';
+import {useShowError} from '../useAction';
+import type {Loadable} from '../../lib/loadable';
+import type {Outgoing} from '../../services/outbox/outbox';
 
 interface OwnRecord<T extends OwnedRecord> extends Loadable<T | null> {
   save(fields: Outgoing<T>['fields']): void;
