@@ -7,7 +7,7 @@ import {context} from 'esbuild';
 import config from '../../firebase.dev.json';
 import {functionsBundle} from '../../scripts/functionsBundle';
 import {PROJECT_ID} from '../project';
-import type {OnExit} from './lifecycle';
+import type {OnExit, Stop} from './lifecycle';
 import {emulatorPorts, originOf, ports, portShift} from './ports';
 import {requireEmulatorTools, requireFreePorts, SetupProblem} from './prerequisites';
 
@@ -85,4 +85,18 @@ export async function startEmulators(onExit: OnExit): Promise<void> {
     });
     void ended.then(fail);
   });
+}
+
+/** Gives the work emulators of its own, because they slow as they fill. */
+export async function withEmulators<Result>(
+  onExit: OnExit,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const stops: Stop[] = [];
+  async function stopAll(): Promise<void> {
+    while (stops.length > 0) await stops.pop()?.();
+  }
+  onExit(stopAll);
+  await startEmulators(stop => stops.push(stop));
+  return work().finally(stopAll);
 }

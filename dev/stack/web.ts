@@ -26,17 +26,24 @@ export const livePages: Pages = async (server, onExit) => {
   return vite.middlewares;
 };
 
+/** Each page is built alone, so that the phone app is one bundle, as it is on a phone. */
 export const builtPages =
-  (extraPages: string[] = []): Pages =>
+  (pages: string[] = Object.values(PAGES)): Pages =>
   async () => {
     const {build} = await import('vite');
     const outDir = `build/pages-${ports.phone}`;
-    const input = [...Object.values(PAGES), ...extraPages];
-    await build({
-      ...viteConfig('production'),
-      build: {outDir, reportCompressedSize: false, rolldownOptions: {input}},
-    });
-    return express.static(outDir);
+    for (const [index, input] of pages.entries()) {
+      await build({
+        ...viteConfig('production'),
+        build: {
+          outDir,
+          emptyOutDir: index === 0,
+          reportCompressedSize: false,
+          rolldownOptions: {input},
+        },
+      });
+    }
+    return express.static(outDir, {immutable: true, maxAge: '1d'});
   };
 
 const showing =

@@ -123,7 +123,10 @@ test('a dispatcher broadcasts and runs a group @comms', async ({team, openPhone}
   await expect(phone.button(/^Rescue crew/)).toHaveCount(0);
 });
 
-test('a long thread loads earlier messages without jumping @comms', async ({team, openPhone}) => {
+test('a long thread loads earlier messages without jumping @comms @backlog', async ({
+  team,
+  openPhone,
+}) => {
   await fillThread(team.company, team.colleague, dispatchChannelIdOf(team.company.orgId), 70);
   const phone = await openPhone(team.driver);
   await openThread(phone, /^Dispatch\./);
