@@ -1,11 +1,18 @@
 import {Button, Group, Text} from '@mantine/core';
-import {notifications, Notifications} from '@mantine/notifications';
+import {Notifications, notifications} from '@mantine/notifications';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {IoAlert, IoCheckmark, IoInformation} from 'react-icons/io5';
+import type {Tone} from '../../src/constant/colors';
 import {FeedbackContext, type Feedback} from '../../src/context/FeedbackContext';
 import {Dialog} from '../components';
 
 type Question = Parameters<Feedback['confirm']>[0] & {answer(agreed: boolean): void};
+
+const TOAST_ICONS: Partial<Record<Tone, ReactNode>> = {
+  success: <IoCheckmark />,
+  danger: <IoAlert />,
+};
 
 const QuestionDialog = ({answer, ...words}: Question): ReactNode => {
   const {t} = useTranslation();
@@ -32,6 +39,7 @@ const FeedbackProvider = ({children}: {children: ReactNode}): ReactNode => {
         void notifications.show({
           message,
           color: tone,
+          icon: TOAST_ICONS[tone] ?? <IoInformation />,
           withBorder: true,
           withCloseButton: false,
           autoClose: tone === 'danger' ? 8000 : 4000,
@@ -49,7 +57,7 @@ const FeedbackProvider = ({children}: {children: ReactNode}): ReactNode => {
   );
   return (
     <FeedbackContext value={feedback}>
-      <Notifications position="bottom-center" />
+      <Notifications position="top-center" />
       {children}
       {question && <QuestionDialog {...question} />}
     </FeedbackContext>

@@ -62,6 +62,10 @@ main {
   border-color: var(--outline);
 }
 
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
 .skip-link {
   position: fixed;
   top: 8px;

@@ -36,6 +36,13 @@ export const createPanelTheme = (closeLabel: string): MantineThemeOverride => {
     cursorType: 'pointer',
     components: {
       Alert: {defaultProps: {radius: 8}, styles: {root: {border: 0, borderLeft: '4px solid'}}},
+      Notification: {
+        defaultProps: {radius: 24},
+        styles: {
+          root: {width: 'fit-content', marginInline: 'auto', paddingInline: '12px 20px'},
+          description: {color: 'var(--text)', fontWeight: 600},
+        },
+      },
       Modal: {
         defaultProps: {...closable, centered: true, xOffset: 8, radius: 'lg', padding: 'lg'},
         styles: titled,

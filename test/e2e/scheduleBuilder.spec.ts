@@ -106,6 +106,8 @@ test('availability set offline, and leave, reach the planner @dispatch', async (
   await team.company.call(team.driver, requestTimeOff, {start: on(4), end: on(4), reason: ''});
   await expect(cell(4)).toContainText('Asked off');
   await panel.getByRole('link', {name: 'Approvals'}).click();
+  await panel.button('Deny').click();
+  await panel.answer('Cancel');
   await panel.button('Approve').click();
   await expect(panel.text('Nothing to decide')).toBeVisible();
   await panel.goBack();

@@ -99,13 +99,7 @@ const DataTable = <Row extends {id: string}>({
           </tbody>
         </table>
       </div>
-      <Pager
-        {...paging}
-        turn={pages => {
-          paging.turn(pages);
-          top.current?.scrollIntoView({block: 'nearest'});
-        }}
-      />
+      <Pager {...paging} onTurn={() => top.current?.scrollIntoView({block: 'nearest'})} />
     </Paper>
   );
 };

@@ -5,8 +5,16 @@ import {IoChevronBack, IoChevronForward} from 'react-icons/io5';
 import type {Paging} from '../../hooks/usePaging';
 import IconButton from '../controls/IconButton';
 
-const Pager = ({shown, skipped, total, hasNext, turn}: Paging<unknown>): ReactNode => {
+interface Props extends Paging<unknown> {
+  onTurn?(): void;
+}
+
+const Pager = ({shown, skipped, total, hasNext, turn, onTurn}: Props): ReactNode => {
   const {t} = useTranslation();
+  const step = (pages: 1 | -1) => () => {
+    turn(pages);
+    onTurn?.();
+  };
   if (skipped === 0 && !hasNext) return null;
   return (
     <Group justify="flex-end" gap="xs" p="sm">
@@ -18,14 +26,14 @@ const Pager = ({shown, skipped, total, hasNext, turn}: Paging<unknown>): ReactNo
         Icon={IoChevronBack}
         label={t('panel.previousPage')}
         disabled={skipped === 0}
-        onClick={() => turn(-1)}
+        onClick={step(-1)}
       />
       <IconButton
         variant="default"
         Icon={IoChevronForward}
         label={t('panel.nextPage')}
         disabled={!hasNext}
-        onClick={() => turn(1)}
+        onClick={step(1)}
       />
     </Group>
   );

@@ -1,76 +1,69 @@
-import {Button, SimpleGrid} from '@mantine/core';
+import {SimpleGrid} from '@mantine/core';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoCheckmarkDoneOutline} from 'react-icons/io5';
-import {
-  APPROVAL_VIEWS,
-  useApprovals,
-  type ApprovalView,
-} from '../../../src/hooks/schedule/useApprovals';
-import {Card, Empty, Filters, Loaded, Page} from '../../components';
+import {useApprovals, type ApprovalView} from '../../../src/hooks/schedule/useApprovals';
+import {Card, Empty, Filters, Loaded, Page, Pager} from '../../components';
 import {useUnsaved} from '../../hooks/useDiscardGuard';
+import {usePaging} from '../../hooks/usePaging';
 import LeaveTable from './components/LeaveTable';
 import PendingRequest from './components/PendingRequest';
 
 /** Each card shown looks up that person's shifts. */
-const CARDS_AT_A_TIME = 12;
+const CARDS_A_PAGE = 10;
 
 const ApprovalsPage = (): ReactNode => {
-  const {t} = useTranslation(['schedule', 'common']);
+  const {t} = useTranslation('schedule');
   const source = useApprovals();
   const [view, setView] = useState<ApprovalView>('pending');
-  const [shown, setShown] = useState(CARDS_AT_A_TIME);
-  // Kept here, so that a look at the approved requests loses none.
+  // Kept here, so that a look at another page or at the approved requests loses none.
   const [notes, setNotes] = useState<Record<string, string>>({});
-  useUnsaved(source.data?.pending.some(({id}) => notes[id]) ?? false);
+  const pending = source.data?.pending ?? [];
+  useUnsaved(pending.some(({id}) => notes[id]));
+  const paging = usePaging(pending, {
+    pageSize: CARDS_A_PAGE,
+    loadMore: source.data?.loadMore.pending,
+  });
+  const empty = (
+    <Empty
+      Icon={IoCheckmarkDoneOutline}
+      tone="success"
+      title={t(`approvals.${view}.empty`)}
+      message={t(`approvals.${view}.emptyDetail`)}
+    />
+  );
   return (
     <Page title={t('titles.approvals')} summary={t('approvals.summary')}>
-      <Filters
-        label={t('titles.approvals')}
-        options={APPROVAL_VIEWS.map(value => ({
-          value,
-          label: t(`approvals.${value}.tab`, {total: source.data?.[value].length ?? '…'}),
-        }))}
-        value={view}
-        onChange={setView}
-      />
       <Loaded source={source}>
-        {approvals => {
-          const requests = approvals[view];
-          if (requests.length === 0) {
-            return (
-              <Card>
-                <Empty
-                  Icon={IoCheckmarkDoneOutline}
-                  tone="success"
-                  title={t(`approvals.${view}.empty`)}
-                  message={t(`approvals.${view}.emptyDetail`)}
-                />
-              </Card>
-            );
-          }
-          if (view === 'approved') return <LeaveTable requests={requests} />;
-          return (
-            <>
-              <SimpleGrid cols={{base: 1, md: 2, xl: 3}}>
-                {requests.slice(0, shown).map(request => (
-                  <PendingRequest
-                    key={request.id}
-                    request={request}
-                    others={approvals.othersDuring(request)}
-                    note={notes[request.id] ?? ''}
-                    onNote={note => setNotes(all => ({...all, [request.id]: note}))}
-                  />
-                ))}
-              </SimpleGrid>
-              {requests.length > shown && (
-                <Button variant="light" mx="auto" onClick={() => setShown(shown + CARDS_AT_A_TIME)}>
-                  {t('common:loadMore')}
-                </Button>
-              )}
-            </>
-          );
-        }}
+        {({views, approved, loadMore, othersDuring}) => (
+          <>
+            <Filters
+              label={t('titles.approvals')}
+              options={views}
+              value={view}
+              onChange={setView}
+            />
+            {view === 'approved' ? (
+              <LeaveTable requests={approved} loadMore={loadMore.approved} empty={empty} />
+            ) : (
+              <div>
+                {pending.length === 0 && <Card>{empty}</Card>}
+                <SimpleGrid cols={{base: 1, md: 2}}>
+                  {paging.shown.map(request => (
+                    <PendingRequest
+                      key={request.id}
+                      request={request}
+                      others={othersDuring(request)}
+                      note={notes[request.id] ?? ''}
+                      onNote={note => setNotes(all => ({...all, [request.id]: note}))}
+                    />
+                  ))}
+                </SimpleGrid>
+                <Pager {...paging} onTurn={() => window.scrollTo(0, 0)} />
+              </div>
+            )}
+          </>
+        )}
       </Loaded>
     </Page>
   );

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, List, Loaded, Screen, Segmented} from '../../Components';
-import {APPROVAL_VIEWS, useApprovals, type ApprovalView} from '../../hooks/schedule/useApprovals';
+import {useApprovals, type ApprovalView} from '../../hooks/schedule/useApprovals';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import LeaveCard from './components/LeaveCard';
 import PendingCard from './components/PendingCard';
@@ -19,14 +19,12 @@ const ApprovalsScreen = (): ReactNode => {
         {approvals => (
           <List
             items={approvals[view]}
+            onEndReached={approvals.loadMore[view]}
             kindOf={request => request.status}
             header={
               <Segmented<ApprovalView>
                 label={t('titles.approvals')}
-                options={APPROVAL_VIEWS.map(value => ({
-                  value,
-                  label: t(`approvals.${value}.tab`, {total: approvals[value].length}),
-                }))}
+                options={approvals.views}
                 value={view}
                 onChange={setView}
               />

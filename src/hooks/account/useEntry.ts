@@ -18,6 +18,7 @@ import {useWatched} from '../data/useWatched';
 import {useNow} from '../useNow';
 import {useObserved} from '../useObserved';
 import {useFreshClaims, useLostAccess} from './useAccountChanges';
+import {useJoining} from './useJoining';
 
 /** What stands between a signed-in user and a company's data. */
 export type Entry = {memberships: Membership[] | undefined} & (
@@ -72,6 +73,7 @@ export function useEntry(
     const me = {id: memberIdOf(org.id, scope.uid), role, displayName, email};
     return {scope, org, account, me, today, can: (...need) => allows(grants, need)};
   }, [scope, org, account, membership, email, today]);
+  useJoining(company && membership);
 
   if (company) return {step: 'open', company, memberships};
   if (user.standing === 'expired') {

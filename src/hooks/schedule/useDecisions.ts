@@ -17,9 +17,17 @@ interface Decisions {
 export function useDecisions(request: NamedRequest, onDecided?: () => void): Decisions {
   const {t} = useTranslation('schedule');
   const {me, can} = useCompany();
-  const {toast} = useFeedback();
+  const {toast, confirm} = useFeedback();
+  const spans = useSpanFormat();
   const call = useCall();
   const decide = (decision: Decision) => async (note: string) => {
+    const question = {
+      title: t('approvals.denyQuestion', {name: request.name}),
+      message: t('approvals.denyDetail', {days: spans.days(request)}),
+      confirmLabel: t('approvals.deny'),
+      destructive: true,
+    };
+    if (decision === 'denied' && !(await confirm(question))) return;
     await call(decideTimeOff, {id: request.id, decision, note});
     onDecided?.();
     toast(t(`approvals.done.${decision}`, {name: request.name}));

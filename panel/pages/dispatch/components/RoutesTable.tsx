@@ -20,6 +20,9 @@ interface Props {
   onEdit?(route: Route): void;
 }
 
+/** A van is the one thing lacking that this page can give. */
+const VAN_FIRST = ['van', ...CHECKS] as const;
+
 const unbroken = (main: ReactNode, below: ReactNode): ReactNode => (
   <div style={{whiteSpace: 'nowrap'}}>
     <TwoLines main={main} below={below} />
@@ -61,7 +64,7 @@ const RoutesTable = ({day, rows, view, onEdit}: Props): ReactNode => {
     },
     {
       title: t('fields.memberId'),
-      width: 240,
+      width: 260,
       cell: status => (
         <>
           <SeatSelect day={day} status={status} seat="memberId" choices={choices.memberId} />
@@ -83,7 +86,7 @@ const RoutesTable = ({day, rows, view, onEdit}: Props): ReactNode => {
     {
       title: t('panel.status'),
       cell(status) {
-        const lacking = CHECKS.find(check => status.checks?.[check] === false);
+        const lacking = VAN_FIRST.find(check => status.checks?.[check] === false);
         return (
           <TwoLines
             main={<Status {...lookOf(status)} />}

@@ -1,8 +1,13 @@
 import {useMemo} from 'react';
 import {isAskedToSign} from '../../../../domain/documents/records';
-import {rollCall, type Answer, type RollCall} from '../../../../domain/receipts/rollCall';
+import {
+  receiptsFor,
+  rollCall,
+  type Answer,
+  type RollCall,
+} from '../../../../domain/receipts/rollCall';
 import {useMembers} from '../../../../src/hooks/data/useDirectory';
-import {useReceiptsFor} from '../../../../src/hooks/data/useReceiptsFor';
+import {useList} from '../../../../src/hooks/data/useList';
 import {combine, type Loadable} from '../../../../src/lib/loadable';
 
 export interface Signers extends RollCall {
@@ -12,19 +17,23 @@ export interface Signers extends RollCall {
 
 export function useSigners(documentId: string, version: number): Loadable<Signers> {
   const people = useMembers();
-  const receipts = useReceiptsFor('document', documentId);
+  const {collection, where = []} = receiptsFor('document', documentId);
+  const receipts = useList({
+    collection,
+    where: [...where, ['version', '==', version]],
+    byChange: true,
+  });
   return useMemo(() => {
     const {data, ...state} = combine({people, receipts});
     if (!data) return {...state, data};
-    const given = data.receipts.filter(receipt => receipt.version === version);
     const among = (asked: boolean): RollCall =>
       rollCall(
         data.people.filter(({active, grants}) => (active && isAskedToSign(grants)) === asked),
-        given,
+        data.receipts,
       );
     return {
       ...state,
       data: {...among(true), others: among(false).answers.filter(({receipt}) => receipt)},
     };
-  }, [people, receipts, version]);
+  }, [people, receipts]);
 }

@@ -23,6 +23,7 @@ const LOOKS: Record<Concern['name'], [IconType, Tone]> = {
   noDriver: [IoPersonAddOutline, 'danger'],
   noVan: [IoBusOutline, 'caution'],
   timeOff: [IoCalendarOutline, 'accent'],
+  moreTimeOff: [IoCalendarOutline, 'accent'],
   vansOut: [IoConstructOutline, 'caution'],
 };
 

@@ -1,10 +1,10 @@
 import type {Resource} from '../../../../domain/access/permissions';
 import {routes} from '../../../../domain/dispatch/routes';
 import {isWorking, shifts} from '../../../../domain/schedule/shifts';
-import {timeOffRequests} from '../../../../domain/schedule/timeOff';
 import {useCompany} from '../../../../src/context/CompanyContext';
 import {useMembers, useVehicles} from '../../../../src/hooks/data/useDirectory';
 import {useList} from '../../../../src/hooks/data/useList';
+import {usePendingRequests} from '../../../../src/hooks/schedule/useApprovals';
 import {combine, type Loadable} from '../../../../src/lib/loadable';
 
 export interface Figure {
@@ -14,7 +14,7 @@ export interface Figure {
 }
 
 export interface Concern {
-  name: 'calledOut' | 'noDriver' | 'noVan' | 'timeOff' | 'vansOut';
+  name: 'calledOut' | 'noDriver' | 'noVan' | 'timeOff' | 'moreTimeOff' | 'vansOut';
   path: string;
   /** The names, route codes or van labels that it is about. */
   subjects: string[];
@@ -33,13 +33,12 @@ export function useGlance(): Loadable<{
   const reads = (resource: Resource): boolean => can('readAll', resource);
   const todays = {where: [['date', '==', today]], byChange: true} as const;
   const members = useMembers(can('readOwn', 'members'));
+  const requests = usePendingRequests(reads('timeOff'));
   const parts = combine({
     members,
     routes: useList(reads('dispatch') ? {collection: routes, ...todays} : null),
     shifts: useList(reads('schedule') ? {collection: shifts, ...todays} : null),
-    requests: useList(
-      reads('timeOff') ? {collection: timeOffRequests, where: [['status', '==', 'pending']]} : null,
-    ),
+    requests,
     vans: useVehicles(reads('fleet')),
   });
   const day = parts.data;
@@ -57,7 +56,11 @@ export function useGlance(): Loadable<{
     {name: 'calledOut', path: '/routes?show=needsDriver', subjects: names(calledOut)},
     {name: 'noDriver', path: '/routes?show=needsDriver', subjects: codesWithout('memberId')},
     {name: 'noVan', path: '/routes?show=needsVan', subjects: codesWithout('vehicleId')},
-    {name: 'timeOff', path: '/approvals', subjects: names(day.requests)},
+    {
+      name: requests.loadMore ? 'moreTimeOff' : 'timeOff',
+      path: '/approvals',
+      subjects: names(day.requests),
+    },
     {name: 'vansOut', path: '/vans', subjects: vansOut.map(({label}) => label)},
   ];
   return {

@@ -17,7 +17,13 @@ const CancelButton = ({request}: {request: NamedRequest}): ReactNode => {
   );
 };
 
-const LeaveTable = ({requests}: {requests: NamedRequest[]}): ReactNode => {
+interface Props {
+  requests: NamedRequest[];
+  loadMore?: () => void;
+  empty: ReactNode;
+}
+
+const LeaveTable = ({requests, ...table}: Props): ReactNode => {
   const {t} = useTranslation('schedule');
   const {can} = useCompany();
   const spans = useSpanFormat();
@@ -35,7 +41,7 @@ const LeaveTable = ({requests}: {requests: NamedRequest[]}): ReactNode => {
       cell: request => can('writeAll', 'timeOff') && <CancelButton request={request} />,
     },
   ];
-  return <DataTable label={t('views.timeOff')} columns={columns} rows={requests} />;
+  return <DataTable {...table} label={t('views.timeOff')} columns={columns} rows={requests} />;
 };
 
 export default LeaveTable;
