@@ -58,6 +58,7 @@ export function createBrowserDevice(): Device {
     createMediaStore: localMediaStore(origin),
     push: createLocalPushGateway(origin),
     crashes: {report: error => window.reportError(error)},
+    uptime: () => Date.now(),
     vibrate: () => void (navigator.userActivation.hasBeenActive && navigator.vibrate?.(10)),
     copyText: text => void navigator.clipboard.writeText(text),
     setAppearance(appearance) {

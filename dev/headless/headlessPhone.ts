@@ -45,6 +45,7 @@ export function startHeadlessPhone(
     },
     storage: createMemoryStore(),
     files: createMemoryFiles(),
+    uptime: () => performance.now(),
     network: {onChange: () => () => undefined},
     crashes: {report: error => console.error(error)},
     createMediaStore: localMediaStore(origin),

@@ -13,7 +13,7 @@ const punchSchema = ownedRecord.extend({
   qrValue: z.string().nullable(),
   /** The phone had no connection, which explains an arrival long after `at`. */
   offline: z.boolean(),
-  /** The phone's time as it sent the punch. Null while it waits in the outbox. */
+  /** When it was sent, by the clock that gave `at`. Null while it waits in the outbox. */
   phoneSentAt: instant.nullish(),
 });
 export type Punch = z.infer<typeof punchSchema>;

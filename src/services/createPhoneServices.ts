@@ -12,12 +12,14 @@ export interface PhoneServices extends Services {
 }
 
 /** The shared services, and what a phone adds in order to work without signal. */
-export function createPhoneServices(platform: Platform & {files: FileStore}): PhoneServices {
+export function createPhoneServices(
+  platform: Platform & {files: FileStore; uptime(): number},
+): PhoneServices {
   const services = createServices(platform);
   const {session, connection, firebase, media, report} = services;
   const localFiles = new LocalFiles(platform.files);
-  const outbox = new Outbox(platform.storage, localFiles, report);
-  const transport = createFirestoreTransport(firebase.lite);
+  const outbox = new Outbox(platform.storage, localFiles, report, platform.uptime);
+  const transport = createFirestoreTransport(firebase.lite, platform.uptime);
   const sender = new Sender({outbox, transport, media, localFiles, connection, report});
 
   return {

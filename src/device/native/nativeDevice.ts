@@ -17,6 +17,7 @@ import {network} from './network';
 import PdfView from './PdfView';
 import {permissions} from './permissions';
 import Scanner from './Scanner';
+import Uptime from './specs/NativeUptime';
 import Viewfinder from './Viewfinder';
 
 export interface EntryParts extends Pick<Device, 'crashes' | 'createMediaStore' | 'push'> {
@@ -31,6 +32,7 @@ export const createNativeDevice = ({backend, ...parts}: EntryParts): Device => (
   storage: createAsyncStorage('vanward'),
   secrets: keychain,
   camera: {Viewfinder, Scanner},
+  uptime: () => Uptime.millis(),
   copyText: text => Clipboard.setString(text),
   setAppearance: appearance =>
     Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),

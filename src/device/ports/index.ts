@@ -27,6 +27,8 @@ export interface Device extends Platform {
   locator: Locator;
   links: Links;
   push?: PushGateway;
+  /** Milliseconds since the phone started, sleep included. Setting its clock doesn't move them. */
+  uptime(): number;
   vibrate(haptic: Haptic): void;
   copyText(text: string): void;
   /** For what the system draws: the keyboard, pickers, maps and the share sheet. */

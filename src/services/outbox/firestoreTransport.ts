@@ -13,13 +13,17 @@ export interface Transport {
   confirmFile(fileId: string, remotePath: string): Promise<void>;
 }
 
-export const createFirestoreTransport = (db: Firestore): Transport => ({
+/** The time now by the phone's clock as it stood when the item was saved, however it was set since. */
+const clockOf = ({savedAt, savedAtUptime}: Item, uptime: number): number =>
+  Math.max(0, Math.round(savedAt + uptime - savedAtUptime));
+
+export const createFirestoreTransport = (db: Firestore, uptime: () => number): Transport => ({
   async commit(items) {
     const batch = writeBatch(db);
     for (const item of items) {
       const stamps = Object.fromEntries(item.serverTimes.map(field => [field, serverTimestamp()]));
       // A record asks for the phone's time by having this field, so that its clock can be checked.
-      const clock = 'phoneSentAt' in item.fields && {phoneSentAt: Date.now()};
+      const clock = 'phoneSentAt' in item.fields && {phoneSentAt: clockOf(item, uptime())};
       batch.set(doc(db, item.path), {...item.fields, ...clock, ...stamps});
       const {orgId, ownerUid, memberId} = item.fields;
       const [parentType, parentId] = item.path.split('/');

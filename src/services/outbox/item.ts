@@ -13,6 +13,7 @@ export const itemSchema = z.object({
   /** Orders the queue, whatever the phone's clock does. */
   position: z.number(),
   savedAt: z.number(),
+  savedAtUptime: z.number(),
   collection: z.string(),
   path: z.string(),
   fields: z.record(z.string(), z.unknown()),

@@ -46,6 +46,7 @@ export class Outbox {
     private readonly storage: KeyValueStore,
     private readonly localFiles: LocalFiles,
     private readonly report: (error: unknown) => void,
+    private readonly uptime: () => number,
   ) {}
 
   load(): Promise<void> {
@@ -82,6 +83,7 @@ export class Outbox {
         orgId,
         position: (this.items.get().at(-1)?.position ?? 0) + 1,
         savedAt: Date.now(),
+        savedAtUptime: this.uptime(),
         collection: collection.name,
         path,
         fields: {

@@ -78,7 +78,7 @@ function phoneOf({uid, name}) {
     scope,
     name,
     data,
-    outbox: new Outbox(storage, new LocalFiles(createMemoryFiles()), fail),
+    outbox: new Outbox(storage, new LocalFiles(createMemoryFiles()), fail, Date.now),
     async open(query) {
       const before = answers;
       data.watch(scope, query);
@@ -122,7 +122,7 @@ test.each([5, 20])(
       const phone = phoneOf(personOf(`reader${index}`));
       await markRead(phone, placeIn(channelId, []), await phone.open(threadQuery(channelId)));
       expect(phone.outbox.items.get()).toHaveLength(1);
-      await createFirestoreTransport(client.lite).commit(phone.outbox.items.get());
+      await createFirestoreTransport(client.lite, Date.now).commit(phone.outbox.items.get());
     }
     expect(reads).toBe(10 * size + 1);
   },

@@ -102,7 +102,9 @@ test('an older version that arrives late does not overwrite a newer one', async 
   await phone.signIn(team.driver);
   await settled();
 
-  await expect(createFirestoreTransport(phone.firebase.lite).commit(older)).rejects.toMatchObject({
+  await expect(
+    createFirestoreTransport(phone.firebase.lite, Date.now).commit(older),
+  ).rejects.toMatchObject({
     code: 'permission-denied',
   });
   expect(await team.company.read.get(availability, team.driver.id)).toMatchObject({
@@ -117,7 +119,7 @@ test('a file record cannot point at another file', async () => {
   await phone.signIn(team.driver);
   await settled();
 
-  const {confirmFile} = createFirestoreTransport(phone.firebase.lite);
+  const {confirmFile} = createFirestoreTransport(phone.firebase.lite, Date.now);
   await expect(confirmFile(own.id, `media/${other.id}`)).rejects.toMatchObject({
     code: 'permission-denied',
   });

@@ -15,7 +15,7 @@ const pass = millis => jest.advanceTimersByTimeAsync(millis);
 
 function openApp({storage = createMemoryStore(), withMedia = true} = {}) {
   const localFiles = new LocalFiles(createMemoryFiles());
-  const outbox = new Outbox(storage, localFiles, jest.fn());
+  const outbox = new Outbox(storage, localFiles, jest.fn(), Date.now);
   const online = new Observable(true);
   const transport = {
     commit: jest.fn(async () => undefined),
@@ -164,6 +164,7 @@ test('a queue in format 1 is sent whole, and a damaged entry beside it is kept a
     orgId: 'org',
     position: 1,
     savedAt: 1_800_000_000_000,
+    savedAtUptime: 0,
     collection: 'punches',
     path: 'punches/p1',
     fields: {type: 'in'},
