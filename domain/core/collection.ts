@@ -14,6 +14,8 @@ export interface Collection<T> {
   tombstones?: boolean;
   /** The field that says whose pulse a write beats, before it and after: see `pulses.ts`. */
   pulseBy?: 'orgId' | 'memberId' | 'driverId';
+  /** A time-to-live policy in `firestore.indexes.json` deletes a record this long after it is set. */
+  lifespan?: number;
   /** Its owner may write it again. Other owned records are evidence and never change. */
   replaceable?: boolean;
 }

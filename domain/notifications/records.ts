@@ -4,6 +4,7 @@ import type {Need} from '../access/permissions';
 import {defineCollection} from '../core/collection';
 import {companyRecord, id, instant, ownedRecord} from '../core/fields';
 import type {WordingParams} from '../core/refusal';
+import {DAY} from '../core/time';
 
 /** What a member can switch pushes off for. */
 export const TOPICS = [
@@ -45,6 +46,7 @@ export const notifications = defineCollection({
   name: 'notifications',
   pulseBy: 'memberId',
   schema: notificationSchema,
+  lifespan: 90 * DAY,
 });
 
 /** How far a member has read their inbox, by the server's clock. Its id is the member's. */

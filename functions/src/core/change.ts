@@ -33,7 +33,8 @@ export class Change extends Reader {
   ): void {
     const {id, ...fields} = record;
     const ref = this.writable(collection, id);
-    this.writes.push(transaction => transaction.set(ref, this.stamped(fields)));
+    const expiry = collection.lifespan && {expiresAt: new Date(Date.now() + collection.lifespan)};
+    this.writes.push(transaction => transaction.set(ref, this.stamped({...fields, ...expiry})));
     this.beat(collection, fields);
     if (this.seen.get(ref.path)) this.edited.push({collection, id});
   }

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {defineCollection} from '../../../domain/core/collection';
 import {companyRecord, instant} from '../../../domain/core/fields';
+import {DAY} from '../../../domain/core/time';
 import {SEVERITIES} from '../../../domain/weather/alerts';
 
 const weatherCheckSchema = companyRecord.extend({
@@ -14,4 +15,8 @@ const weatherCheckSchema = companyRecord.extend({
 export type WeatherCheck = z.infer<typeof weatherCheckSchema>;
 
 /** What the forecast of the same id has covered. It is kept apart, since every phone loads that. */
-export const weatherChecks = defineCollection({name: 'weatherChecks', schema: weatherCheckSchema});
+export const weatherChecks = defineCollection({
+  name: 'weatherChecks',
+  schema: weatherCheckSchema,
+  lifespan: 7 * DAY,
+});
