@@ -3,7 +3,7 @@ import {chunksOf, groupBy} from '../core/lists';
 
 /** A long file goes to the server in parts of this size, which is what its progress counts. */
 export const PEOPLE_PER_CALL = 100;
-export const VANS_PER_CALL = 500;
+export const VANS_PER_CALL = 1500;
 
 /** In the order of their ids, which lets the server look each part's people up as one range. */
 export function partsByPerson<Row extends {transporterId: string}>(rows: readonly Row[]): Row[][] {
