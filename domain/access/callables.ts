@@ -93,14 +93,6 @@ export const invitePeople = defineCallable({
   slow: true,
 });
 
-/** The ids of the active members who have never signed in. */
-export const listNewcomers = defineCallable({
-  name: 'listNewcomers',
-  needs: ['readAll', 'members'],
-  input: z.object({}),
-  output: z.array(id),
-});
-
 export const saveCompany = defineCallable({
   name: 'saveCompany',
   needs: ['writeAll', 'company'],

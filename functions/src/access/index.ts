@@ -2,7 +2,7 @@ import {syncMyClaims} from '../../../domain/access/callables';
 import type {ServerArea} from '../core/area';
 import {handleForAccount} from '../core/handlers';
 import {companyHandlers} from './companyHandlers';
-import {invitationHandlers} from './invitations';
+import {inviteHandler} from './invitations';
 import {peopleHandlers} from './peopleHandlers';
 import {redeemHandler} from './recovery';
 import {pinFactorHandler, renewCodesHandler} from './secondFactor';
@@ -15,7 +15,7 @@ export const accessArea: ServerArea = {
     redeemHandler,
     handleForAccount(syncMyClaims, ({server, caller}) => syncAccount(server, caller.uid)),
     ...peopleHandlers,
-    ...invitationHandlers,
+    inviteHandler,
     ...companyHandlers,
   ],
   jobs: [syncStaleAccounts],

@@ -1,20 +1,19 @@
-import {invitePeople, listNewcomers} from '../../../domain/access/callables';
+import {invitePeople} from '../../../domain/access/callables';
 import {requireRank} from '../../../domain/access/people';
-import {memberIdOf, members, profiles} from '../../../domain/access/records';
+import {members, profiles} from '../../../domain/access/records';
 import {indexById} from '../../../domain/core/lists';
 import {MINUTE} from '../../../domain/core/time';
-import {handleInSteps, type Handler} from '../core/handlers';
-import {activeMembers} from '../core/people';
+import {handleInSteps} from '../core/handlers';
 import {transact} from '../core/transact';
-import {findUsers} from './authUsers';
 import {mailSignInLink} from './identityToolkit';
 import {createPacer} from './pacing';
 
 /** A second press or a retry within this time sends no second mail. */
 const RESEND_AFTER = MINUTE;
 
-export const invitationHandlers: Handler[] = [
-  handleInSteps(invitePeople, async ({server, org, actor, read, input}) => {
+export const inviteHandler = handleInSteps(
+  invitePeople,
+  async ({server, org, actor, read, input}) => {
     const invited = indexById(await read.getAll(members, input.memberIds));
     for (const {role} of invited.values()) requireRank(actor.role, role);
     const pace = createPacer();
@@ -28,15 +27,5 @@ export const invitationHandlers: Handler[] = [
         change.audit(actor, 'company:audit.invited', {name: member.displayName});
       });
     }
-  }),
-
-  handleInSteps(listNewcomers, async ({server, org, read}) => {
-    // Someone with a pinned factor has signed in, so Auth needn't be asked.
-    const unsure = (await activeMembers(read))
-      .filter(({factorId}) => factorId === null)
-      .map(({userId}) => ({uid: userId}));
-    return (await findUsers(server, unsure))
-      .filter(({metadata}) => !metadata.lastSignInTime)
-      .map(({uid}) => memberIdOf(org.id, uid));
-  }),
-];
+  },
+);

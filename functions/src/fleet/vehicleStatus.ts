@@ -1,4 +1,5 @@
 import type {Member} from '../../../domain/access/records';
+import {VALUES_PER_FILTER} from '../../../domain/core/collection';
 import {chunksOf, indexById} from '../../../domain/core/lists';
 import {routes} from '../../../domain/dispatch/routes';
 import {changeVanStatus} from '../../../domain/fleet/callables';
@@ -35,8 +36,7 @@ async function warnOfStrandedRoutes(
 ): Promise<void> {
   const vans = indexById(withdrawn);
   const found = await Promise.all(
-    // Firestore compares with at most 30 values at a time.
-    chunksOf([...vans.keys()], 30).map(ids =>
+    chunksOf([...vans.keys()], VALUES_PER_FILTER).map(ids =>
       change.list({
         collection: routes,
         where: [

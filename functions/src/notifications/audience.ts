@@ -4,11 +4,10 @@ import {memberIdOf, type Claims} from '../../../domain/access/records';
 import {VALUES_PER_FILTER} from '../../../domain/core/collection';
 import {chunksOf, groupBy} from '../../../domain/core/lists';
 import {pushPreferences, type Topic} from '../../../domain/notifications/records';
+import {findUsers} from '../access/authUsers';
 import {Reader} from '../core/reader';
 import type {Server} from '../core/server';
 import {phonesOf, type RegisteredPhone} from './pushDirectory';
-
-const USERS_PER_LOOKUP = 100;
 
 export type Audience = Map<string, (RegisteredPhone & {grants: string | undefined})[]>;
 
@@ -22,13 +21,6 @@ function isAdmitted(phone: RegisteredPhone, user: UserRecord | undefined, orgId:
   if (phone.signedInAt < Date.parse(user.tokensValidAfterTime ?? '')) return false;
   const factors = user.multiFactor?.enrolledFactors ?? [];
   return !needsSecondFactor(role) || factors.some(factor => factor.uid === phone.factorId);
-}
-
-async function usersById({auth}: Server, uids: string[]): Promise<Map<string, UserRecord>> {
-  const found = await Promise.all(
-    chunksOf(uids, USERS_PER_LOOKUP).map(chunk => auth.getUsers(chunk.map(uid => ({uid})))),
-  );
-  return new Map(found.flatMap(({users}) => users.map(user => [user.uid, user] as const)));
 }
 
 // Asking for the exceptions costs one read per thirty people who keep the topic on.
@@ -57,10 +49,14 @@ export async function audienceOf(
   const read = new Reader(server.db, orgId);
   const phones = await phonesOf(read, memberIds);
   const uids = [...new Set(phones.map(phone => phone.uid))];
-  const [users, muting] = await Promise.all([
-    usersById(server, uids),
+  const [found, muting] = await Promise.all([
+    findUsers(
+      server,
+      uids.map(uid => ({uid})),
+    ),
     uidsMuting(read, topic, uids),
   ]);
+  const users = new Map(found.map(user => [user.uid, user]));
   return groupBy(
     phones
       .filter(phone => !muting.has(phone.uid) && isAdmitted(phone, users.get(phone.uid), orgId))

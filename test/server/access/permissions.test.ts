@@ -1,11 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {doc, getDoc} from 'firebase/firestore';
-import {
-  listNewcomers,
-  saveCompany,
-  savePermissions,
-  syncMyClaims,
-} from '../../../domain/access/callables';
+import {saveCompany, savePermissions, syncMyClaims} from '../../../domain/access/callables';
 import {detailsOf} from '../../../domain/access/company';
 import {members, orgs, staleAccounts} from '../../../domain/access/records';
 import {auditQuery} from '../../../domain/audit/query';
@@ -28,11 +23,12 @@ beforeEach(async () => {
 const setLevel = (role, resource, level, on = company) =>
   on.call(owner, savePermissions, {cells: [{role, resource, level}]});
 
-/** Whether the rules, and then a callable, let this token see everyone's details. */
-async function seesEveryone(caller) {
-  const call = {name: listNewcomers.name, orgId: company.orgId, requestId: randomUUID(), input: {}};
+/** Whether the rules, and then a callable, let this token read all of dispatch. */
+async function readsDispatch(caller) {
+  const route = await team.addRoute('CX1', {memberId: team.colleague.id});
+  const call = {name: 'getWeatherSource', orgId: company.orgId, requestId: randomUUID(), input: {}};
   return [
-    await isAllowed(getDoc(doc(firestoreWith(caller), `profiles/${team.colleague.id}`))),
+    await isAllowed(getDoc(doc(firestoreWith(caller), `routes/${route.id}`))),
     await serveCall(company.server, call, caller).then(
       () => true,
       error => error.key !== 'common:errors.denied' && Promise.reject(error),
@@ -52,14 +48,17 @@ async function lagging() {
 
 test('rules and callables follow the grid from the next request', async () => {
   const oldToken = await company.callerOf(team.dispatcher);
-  expect(await seesEveryone(oldToken)).toEqual([true, true]);
-  await setLevel('dispatcher', 'members', 'readOwn');
-  expect(await seesEveryone(oldToken)).toEqual([false, false]);
+  expect(await readsDispatch(oldToken)).toEqual([true, true]);
+  await setLevel('dispatcher', 'dispatch', 'readOwn');
+  expect(await readsDispatch(oldToken)).toEqual([false, false]);
 
-  expect(await seesEveryone(await company.callerOf(driver))).toEqual([false, false]);
-  await setLevel('driver', 'members', 'read');
-  expect(await seesEveryone(await company.callerOf(driver))).toEqual([true, true]);
-  expect(await seesEveryone(await company.callerOf(await team.hire('Newt')))).toEqual([true, true]);
+  expect(await readsDispatch(await company.callerOf(driver))).toEqual([false, false]);
+  await setLevel('driver', 'dispatch', 'read');
+  expect(await readsDispatch(await company.callerOf(driver))).toEqual([true, true]);
+  expect(await readsDispatch(await company.callerOf(await team.hire('Newt')))).toEqual([
+    true,
+    true,
+  ]);
 });
 
 test('owners can’t lose access or hand over the grid', async () => {

@@ -9,15 +9,7 @@ import {
   staleAccounts,
 } from '../../../../domain/access/records';
 import {auditEntries} from '../../../../domain/audit/records';
-import {
-  ADMINS,
-  MEMBERS,
-  PERSONAS,
-  SELF_AND_STAFF,
-  SIGNED_IN,
-  STAFF,
-  type AccessRows,
-} from '../table';
+import {ADMINS, MEMBERS, PERSONAS, SELF_AND_STAFF, SIGNED_IN, type AccessRows} from '../table';
 
 /** A factor belongs to the account, whatever its standing in this company. */
 const WITH_PINNED_FACTOR = [...ADMINS, 'deactivated', 'otherOwner'] as const;
@@ -52,7 +44,6 @@ export const accessRows: AccessRows = {
     {callable: callables.syncMyClaims, callers: SIGNED_IN},
     {callable: callables.joinCompany, callers: MEMBERS},
     {callable: callables.hideMyPhone, callers: MEMBERS},
-    {callable: callables.listNewcomers, callers: STAFF},
     {callable: callables.addPerson, callers: ADMINS},
     {callable: callables.savePerson, callers: ADMINS},
     {callable: callables.deactivatePerson, callers: ADMINS},
