@@ -32,8 +32,11 @@ export function changeSecurity(
     });
     const updatedAt = FieldValue.serverTimestamp();
     if (factorId !== pinned) {
-      const {docs} = await transaction.get(db.collection(members.name).where('userId', '==', uid));
-      for (const {ref} of docs) transaction.update(ref, {factorId, updatedAt});
+      // A company that the account doesn't list yet gets the pin when the account is aligned.
+      for (const orgId of account?.get('orgIds') ?? []) {
+        const member = db.collection(members.name).doc(memberIdOf(orgId, uid));
+        transaction.update(member, {factorId, updatedAt});
+      }
     }
     transaction.set(secretsRef, kept);
     transaction.update(accountRef(server, uid), {
