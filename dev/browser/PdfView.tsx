@@ -1,8 +1,14 @@
-import type {ReactNode} from 'react';
+import {lazy, Suspense, type ReactNode} from 'react';
 import type {PdfProps} from '../../src/device/ports/views';
 
-const PdfView = ({uri}: PdfProps): ReactNode => (
-  <iframe title="PDF" src={`${uri}#toolbar=0&view=FitH`} style={{flex: 1, border: 0}} />
+const PdfPages = lazy(() => import('../../panel/components/PdfPages'));
+
+const PdfView = (props: PdfProps): ReactNode => (
+  <div title="PDF" tabIndex={0} style={{flex: 1, overflowY: 'auto', padding: '0 16px'}}>
+    <Suspense>
+      <PdfPages {...props} />
+    </Suspense>
+  </div>
 );
 
 export default PdfView;

@@ -77,7 +77,7 @@ export class LocalCompany {
   /** Adds someone who has already chosen a password. */
   async hire({enrolled = true, ...person}: Hire): Promise<Person> {
     const {server, orgId} = this;
-    const [uid = ''] = await addPeople(server, orgId, [person]);
+    const [uid = ''] = await addPeople(server, orgId, [{joined: true, ...person}]);
     const factor =
       enrolled && needsSecondFactor(person.role)
         ? {id: randomUUID(), number: newFactorNumber()}

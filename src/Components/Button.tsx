@@ -4,6 +4,7 @@ import type {ColorRole} from '../constant/colors';
 import {CONTROL_HEIGHT, radius} from '../constant/measures';
 import {useColors} from '../hooks/useColors';
 import Icon, {type IconName} from './Icon';
+import Stack from './Stack';
 import Text from './Text';
 import Touch, {type TouchProps} from './Touch';
 
@@ -16,6 +17,7 @@ const LOOKS = {
   quiet: {fill: 'neutralTint', text: 'text'},
   outline: {border: 'outline', text: 'brandText'},
   link: {text: 'accent'},
+  dangerLink: {text: 'danger'},
 } as const;
 
 interface Props extends TouchProps {
@@ -24,7 +26,7 @@ interface Props extends TouchProps {
   icon?: IconName;
   busy?: boolean;
   compact?: boolean;
-  /** Its share of a row's width. */
+  /** Its share of the spare width in a `ButtonRow`. */
   grow?: number;
 }
 
@@ -41,7 +43,8 @@ const Button = ({
 }: Props): ReactNode => {
   const colors = useColors();
   const {fill, border, text}: {fill?: ColorRole; border?: ColorRole; text: ColorRole} = LOOKS[look];
-  const small = compact || look === 'link';
+  const bare = !fill && !border;
+  const small = compact || bare;
   return (
     <Touch
       aria-label={label}
@@ -52,20 +55,20 @@ const Button = ({
       style={[
         styles.button,
         !small && styles.tall,
-        look === 'link' && styles.bare,
-        {flex: grow, backgroundColor: fill && colors[fill]},
+        bare && styles.bare,
+        {flexGrow: grow, backgroundColor: fill && colors[fill]},
         border && {borderWidth: 1, borderColor: colors[border]},
         style,
       ]}>
-      {busy ? (
-        <ActivityIndicator color={colors[text]} aria-hidden />
-      ) : (
-        <>
-          {icon && <Icon name={icon} size={18} color={text} />}
-          <Text variant={small ? 'label' : 'section'} color={text} center>
-            {label}
-          </Text>
-        </>
+      {/* The label keeps its place under the spinner, so that no button changes width. */}
+      <Stack row style={[styles.label, busy && styles.unseen]}>
+        {icon && <Icon name={icon} size={18} color={text} />}
+        <Text variant={small ? 'label' : 'section'} color={text} center>
+          {label}
+        </Text>
+      </Stack>
+      {busy && (
+        <ActivityIndicator color={colors[text]} aria-hidden style={StyleSheet.absoluteFill} />
       )}
     </Touch>
   );
@@ -75,13 +78,15 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: radius.control,
   },
   tall: {minHeight: CONTROL_HEIGHT},
   bare: {paddingHorizontal: 4},
+  label: {flexShrink: 1},
+  unseen: {opacity: 0},
 });
 
 export default Button;

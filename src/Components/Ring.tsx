@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import type {Tone} from '../constant/colors';
 import {useColors} from '../hooks/useColors';
 import Text from './Text';
 
@@ -13,11 +12,10 @@ const AROUND = 2 * Math.PI * RADIUS;
 interface Props {
   done: number;
   total: number;
-  tone?: Tone;
 }
 
 /** Decoration beside a fraction that is also written out. */
-const Ring = ({done, total, tone = 'success'}: Props): ReactNode => {
+const Ring = ({done, total}: Props): ReactNode => {
   const colors = useColors();
   const share = total > 0 ? done / total : 0;
   const circle = {cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none'};
@@ -28,7 +26,7 @@ const Ring = ({done, total, tone = 'success'}: Props): ReactNode => {
         {share > 0 && (
           <Circle
             {...circle}
-            stroke={colors[tone]}
+            stroke={colors.success}
             strokeLinecap="round"
             strokeDasharray={`${share * AROUND} ${AROUND}`}
           />

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '../constant/colors';
-import Icon, {type IconName} from './Icon';
+import Chevron from './Chevron';
+import type {IconName} from './Icon';
 import IconTile from './IconTile';
 import Stack from './Stack';
 import Text from './Text';
@@ -41,7 +42,7 @@ const Row = ({
   return (
     <Touch {...touch} onPress={onPress} style={styles.row}>
       {content}
-      {!touch.role && <Icon name="chevron-forward" size={16} color="secondary" />}
+      {!touch.role && <Chevron />}
     </Touch>
   );
 };

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Card from './Card';
+import Chevron from './Chevron';
 import type {IconName} from './Icon';
 import IconTile from './IconTile';
 import Stack from './Stack';
@@ -19,7 +20,10 @@ const WaitingCard = ({icon, label, count, onPress}: Props): ReactNode =>
     <Card label={`${label}: ${count}`} onPress={onPress} style={styles.half}>
       <Stack row gap={10}>
         <IconTile icon={icon} tone="caution" square />
-        <Text variant="title">{count}</Text>
+        <Text variant="title" grow>
+          {count}
+        </Text>
+        <Chevron />
       </Stack>
       <Text variant="label" color="secondary">
         {label}

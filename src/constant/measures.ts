@@ -5,7 +5,6 @@ export const CONTROL_HEIGHT = 52;
 export const radius = {tag: 8, control: 12, card: 16, pill: 20, sheet: 24};
 
 export const shadow = {
-  soft: '0 2px 6px #0000000D',
   floating: '0 4px 12px #00000026',
   action: '0 4px 8px #152D5E4D',
 };

@@ -26,8 +26,9 @@ export const LOOKS: Record<'en' | 'es', Look[]> = {
 const TALLEST = 1500;
 
 // The browser renderer has no font scale, so this does to each text what a phone's setting would.
+// It can't see `maxFontSizeMultiplier`, so a capped label grows further here than on a phone.
 function enlargeText() {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto]')].filter(
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] > span')].filter(
     text => !text.closest('[aria-hidden=true]'),
   );
   const sizes = texts.map(text => {

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {radius} from '../../constant/measures';
+import {GUTTER, radius} from '../../constant/measures';
 import {useColors} from '../../hooks/useColors';
-import Stack from '../Stack';
 import Text from '../Text';
 import Touch from '../Touch';
 
@@ -19,7 +18,7 @@ export interface Choice<Value extends string> {
   onChange(value: Value): void;
 }
 
-/** One of several, in a row that scrolls sideways or wraps. */
+/** One of several, in a row that wraps, or scrolls from one edge of the screen to the other. */
 const Chips = <Value extends string>({
   label,
   options,
@@ -29,7 +28,10 @@ const Chips = <Value extends string>({
 }: Choice<Value> & {wrap?: boolean}): ReactNode => {
   const colors = useColors();
   const chips = (
-    <Stack row wrap={wrap} role="radiogroup" aria-label={label} style={styles.chips}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, wrap ? styles.wrapping : styles.scrolling]}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -55,7 +57,7 @@ const Chips = <Value extends string>({
           </Touch>
         );
       })}
-    </Stack>
+    </View>
   );
   return wrap ? (
     chips
@@ -71,9 +73,11 @@ const Chips = <Value extends string>({
 };
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 0},
-  chips: {rowGap: 0},
-  target: {maxWidth: '100%'},
+  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER},
+  chips: {flexDirection: 'row', columnGap: 8},
+  wrapping: {flexWrap: 'wrap'},
+  scrolling: {paddingHorizontal: GUTTER},
+  target: {maxWidth: '100%', paddingVertical: 4},
   chip: {paddingHorizontal: 16, paddingVertical: 8, borderWidth: 1, borderRadius: radius.pill},
 });
 

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet} from 'react-native';
 import Icon, {type IconName} from '../Icon';
 import Stack from '../Stack';
 import Text from '../Text';
@@ -20,8 +21,11 @@ const FieldButton = ({text, icon, onPress, ...field}: Props): ReactNode => {
     <Field {...field}>
       <Touch
         aria-label={`${field.label}: ${shown}`}
-        onPress={onPress}
-        style={useFieldBox(field.error)}>
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+        style={[useFieldBox(field.error), styles.box]}>
         <Stack row>
           <Text variant="message" color={text ? 'text' : 'secondary'} grow>
             {shown}
@@ -32,5 +36,7 @@ const FieldButton = ({text, icon, onPress, ...field}: Props): ReactNode => {
     </Field>
   );
 };
+
+const styles = StyleSheet.create({box: {paddingVertical: 10}});
 
 export default FieldButton;

@@ -9,10 +9,11 @@ import Stack from '../Stack';
 interface Props {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange(value: string): void;
 }
 
-const SearchField = ({label, value, onChange}: Props): ReactNode => {
+const SearchField = ({label, value, autoFocus, onChange}: Props): ReactNode => {
   const colors = useColors();
   return (
     <Stack row style={[styles.box, {backgroundColor: colors.inset, borderColor: colors.divider}]}>
@@ -24,6 +25,7 @@ const SearchField = ({label, value, onChange}: Props): ReactNode => {
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCorrect={false}
         enterKeyHint="search"
         clearButtonMode="while-editing"

@@ -14,6 +14,8 @@ const TextField = ({label, hint, error, ...input}: TextFieldProps): ReactNode =>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
+        // iOS keeps the caret above the keyboard only in a field that grows rather than scrolls.
+        scrollEnabled={false}
         {...input}
         style={[box, styles.input, {color: colors.text}, input.multiline && styles.lines]}
       />

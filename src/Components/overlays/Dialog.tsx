@@ -5,6 +5,7 @@ import {radius} from '../../constant/measures';
 import type {Question} from '../../context/FeedbackContext';
 import {useColors} from '../../hooks/useColors';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import IconTile from '../IconTile';
 import Stack from '../Stack';
 import Text from '../Text';
@@ -44,7 +45,7 @@ const Dialog = ({
           <Text color="secondary" center>
             {message}
           </Text>
-          <Stack row align="stretch" gap={10}>
+          <ButtonRow>
             <Button
               look="quiet"
               compact
@@ -59,7 +60,7 @@ const Dialog = ({
               label={confirmLabel}
               onPress={() => onAnswer(true)}
             />
-          </Stack>
+          </ButtonRow>
         </Stack>
       </ScrollView>
     </Modal>

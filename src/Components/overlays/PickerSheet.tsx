@@ -21,7 +21,15 @@ interface Props<Value extends string> extends Choice<Value> {
   /** The sheet stays until this settles, since iOS drops a dialog that opens as a sheet closes. */
   onChange(value: Value): void | Promise<void>;
   onClose(): void;
+  /** Shown while there are no options, to say why. */
+  empty?: ReactNode;
 }
+
+const remark = (text: string): ReactNode => (
+  <Text color="secondary" center>
+    {text}
+  </Text>
+);
 
 const PickerSheet = <Value extends string>({
   label,
@@ -29,6 +37,7 @@ const PickerSheet = <Value extends string>({
   value,
   onChange,
   onClose,
+  empty,
 }: Props<Value>): ReactNode => {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
@@ -70,16 +79,9 @@ const PickerSheet = <Value extends string>({
           ))}
         </Group>
       </Stack>
-      {matches.length === 0 && (
-        <Text color="secondary" center>
-          {t(search ? 'noMatches' : 'nothingToChoose')}
-        </Text>
-      )}
-      {matches.length > MAX_SHOWN && (
-        <Text variant="secondary" center>
-          {t('searchForMore', {more: matches.length - MAX_SHOWN})}
-        </Text>
-      )}
+      {options.length === 0 && (empty ?? remark(t('nothingToChoose')))}
+      {options.length > 0 && matches.length === 0 && remark(t('noMatches'))}
+      {matches.length > MAX_SHOWN && remark(t('searchForMore', {more: matches.length - MAX_SHOWN}))}
     </Sheet>
   );
 };

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {isCriticalFailure, photosOf, type Inspection} from '../../../domain/fleet/inspections';
 import {useFormat} from '../../hooks/useFormat';
 import Card from '../Card';
-import Icon from '../Icon';
-import IconTile from '../IconTile';
+import CardHeading from '../CardHeading';
+import Chevron from '../Chevron';
 import Pill from '../Pill';
 import Stack from '../Stack';
-import Text from '../Text';
 
 interface Props {
   inspection: Inspection;
@@ -25,15 +24,15 @@ const InspectionCard = ({inspection, about, children, onPress}: Props): ReactNod
   const failed = items.filter(item => !item.pass).length;
   return (
     <Card onPress={onPress}>
-      <Stack row gap={12}>
-        <IconTile icon={phase === 'pre' ? 'sunny-outline' : 'moon-outline'} square />
-        <Stack grow gap={0}>
-          <Text variant="strong">{t(`phases.${phase}`)}</Text>
-          <Text variant="secondary">
-            {[format.moment(submittedAt), about].filter(Boolean).join(' · ')}
-          </Text>
+      <Stack row>
+        <Stack grow>
+          <CardHeading
+            icon={phase === 'pre' ? 'sunny-outline' : 'moon-outline'}
+            title={t(`phases.${phase}`)}
+            subtitle={[format.moment(submittedAt), about].filter(Boolean).join(' · ')}
+          />
         </Stack>
-        {onPress && <Icon name="chevron-forward" size={16} color="secondary" />}
+        {onPress && <Chevron />}
       </Stack>
       <Stack row wrap gap={6}>
         {failed > 0 ? (

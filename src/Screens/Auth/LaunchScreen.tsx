@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {version} from '../../../package.json';
-import {Button, Loaded, Screen, Stack, Text} from '../../Components';
+import {AppVersion, Button, Loaded, Screen, Stack, Text} from '../../Components';
 import {useSignOut} from '../../hooks/account/useSignOut';
 import type {Loadable} from '../../lib/loadable';
 import Backdrop from './components/Backdrop';
@@ -10,7 +9,7 @@ import VanArt from './components/VanArt';
 
 /** Shown until the account is known. If it can't be had, says why. */
 const LaunchScreen = ({source}: {source?: Loadable<unknown>}): ReactNode => {
-  const {t} = useTranslation(['access', 'settings']);
+  const {t} = useTranslation('access');
   const signOut = useSignOut();
   if (source && source.status !== 'loading' && source.status !== 'ready') {
     return (
@@ -38,9 +37,7 @@ const LaunchScreen = ({source}: {source?: Loadable<unknown>}): ReactNode => {
           {t('tagline')}
         </Text>
       </Stack>
-      <Text variant="caption" center>
-        {t('settings:version', {version})}
-      </Text>
+      <AppVersion />
     </Screen>
   );
 };

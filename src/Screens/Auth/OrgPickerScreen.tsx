@@ -5,6 +5,7 @@ import type {Membership} from '../../../domain/access/records';
 import {Button, Card, EmptyState, Icon, IconTile, Screen, Stack, Text} from '../../Components';
 import {radius} from '../../constant/measures';
 import {useSignOut} from '../../hooks/account/useSignOut';
+import Backdrop from './components/Backdrop';
 
 interface Props {
   memberships: Membership[];
@@ -29,6 +30,7 @@ const OrgPickerScreen = ({memberships, onChoose}: Props): ReactNode => {
   }
   return (
     <Screen footer={footer}>
+      <Backdrop />
       <Stack gap={6} style={styles.heading}>
         <Text variant="headline" role="heading">
           {t('picker.title')}

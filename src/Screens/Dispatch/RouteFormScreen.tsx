@@ -2,21 +2,17 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Route} from '../../../domain/dispatch/routes';
 import {
-  Banner,
-  Button,
   DateField,
+  FormScreen,
+  FormSwitch,
   FormText,
   FormValue,
-  Group,
-  Screen,
   Stack,
-  SwitchRow,
   Text,
 } from '../../Components';
+import {useCompany} from '../../context/CompanyContext';
 import {useRouteForm} from '../../hooks/dispatch/useRouteForm';
-import {useAction} from '../../hooks/useAction';
 import {useFormat} from '../../hooks/useFormat';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import type {ScreenProps} from '../../Navigations/area';
 import WithRoute from './components/WithRoute';
 
@@ -25,17 +21,14 @@ const RouteForm = ({date, route}: {date: string; route?: Route}): ReactNode => {
   const format = useFormat();
   const {form, save} = useRouteForm(date, route);
   const {control} = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const submit = useAction(() => form.handleSubmit(() => save().then(leave))(), {inline: true});
+  const {can} = useCompany();
   return (
-    <Screen
+    <FormScreen
       title={t(route ? 'titles.editRoute' : 'titles.addRoute')}
-      footer={
-        <>
-          <Banner tone="danger" message={submit.error} />
-          <Button label={t('common:save')} busy={submit.busy} onPress={submit.run} />
-        </>
-      }>
+      allowed={can('writeAll', 'dispatch')}
+      form={form}
+      submitLabel={t('common:save')}
+      onSubmit={save}>
       <Stack gap={0}>
         {route && <Text variant="title">{route.code}</Text>}
         <Text variant="strong" color="secondary">
@@ -51,18 +44,12 @@ const RouteForm = ({date, route}: {date: string; route?: Route}): ReactNode => {
           autoCorrect={false}
         />
       )}
-      <Group>
-        <FormValue control={control} name="isExtra">
-          {({value, onChange}) => (
-            <SwitchRow
-              title={t('fields.isExtra')}
-              subtitle={t('form.extraHint')}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        </FormValue>
-      </Group>
+      <FormSwitch
+        control={control}
+        name="isExtra"
+        title={t('fields.isExtra')}
+        subtitle={t('form.extraHint')}
+      />
       <Stack row align="flex-start" gap={12}>
         <Stack grow>
           <FormText
@@ -100,7 +87,7 @@ const RouteForm = ({date, route}: {date: string; route?: Route}): ReactNode => {
         label={t('fields.serviceType')}
         hint={t('form.typeHint')}
       />
-    </Screen>
+    </FormScreen>
   );
 };
 

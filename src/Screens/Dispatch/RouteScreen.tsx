@@ -66,6 +66,15 @@ const RouteDetail = ({day, status}: {day: Day; status: RouteStatus}): ReactNode 
           <Section title={t('readiness')} aside={<Pill {...look} />}>
             <CheckStrip checks={checks} />
           </Section>
+          {can('readAll', 'timecards') && (
+            <Button
+              look="quiet"
+              compact
+              icon="time-outline"
+              label={t('viewHours')}
+              onPress={() => navigate.to('Timecard', {memberId: driver.id, date: route.date})}
+            />
+          )}
         </Card>
       )}
       <Stack>
@@ -90,7 +99,7 @@ const RouteDetail = ({day, status}: {day: Day; status: RouteStatus}): ReactNode 
         )}
         {edits && (
           <Button
-            look="link"
+            look="dangerLink"
             label={t('remove.label')}
             busy={remove.busy}
             onPress={() => remove.run(route)}

@@ -1,16 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Card,
-  EmptyState,
-  Group,
-  Loaded,
-  ProgressBar,
-  Ring,
-  Screen,
-  Stack,
-  Text,
-} from '../../Components';
+import {EmptyState, Group, Loaded, RingSummary, Screen} from '../../Components';
+import {useCompany} from '../../context/CompanyContext';
 import DocumentRow from './components/DocumentRow';
 import {useMyDocuments} from './hooks/useMyDocuments';
 
@@ -21,23 +12,18 @@ const Progress = ({done, waiting}: {done: number; waiting: number}): ReactNode =
   const total = done + waiting;
   if (total === 0) return null;
   return (
-    <Card>
-      <Stack row gap={14}>
-        <Ring done={done} total={total} />
-        <Stack grow gap={4}>
-          <Text variant="section">{t('progress.fraction', {done, total})}</Text>
-          <Text variant="secondary">
-            {waiting > 0 ? t('notice.title', {count: waiting}) : t('progress.allDone')}
-          </Text>
-          <ProgressBar share={done / total} tone="success" />
-        </Stack>
-      </Stack>
-    </Card>
+    <RingSummary
+      done={done}
+      total={total}
+      title={t('progress.fraction', {done, total})}
+      detail={waiting > 0 ? t('notice.title', {count: waiting}) : t('progress.allDone')}
+    />
   );
 };
 
 const DocumentsScreen = (): ReactNode => {
   const {t} = useTranslation('documents');
+  const {can} = useCompany();
   return (
     <Screen title={t('titles.list')}>
       <Loaded source={useMyDocuments()}>
@@ -55,7 +41,9 @@ const DocumentsScreen = (): ReactNode => {
               <EmptyState
                 icon="document-text-outline"
                 title={t('empty.title')}
-                message={t('empty.forReaders')}
+                message={t(
+                  can('writeAll', 'documents') ? 'empty.publishInPanel' : 'empty.forReaders',
+                )}
               />
             )}
           </>

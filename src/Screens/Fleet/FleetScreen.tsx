@@ -3,17 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {troubleFirst} from '../../../domain/fleet/vanFilters';
 import type {Vehicle} from '../../../domain/fleet/vehicles';
 import {
-  Card,
   Chips,
   Denied,
   EmptyState,
   List,
   Loaded,
-  Ring,
+  RingSummary,
   Screen,
   SearchField,
   Stack,
-  Text,
 } from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useVehicles} from '../../hooks/data/useDirectory';
@@ -27,15 +25,12 @@ const Summary = ({vans}: {vans: Vehicle[]}): ReactNode => {
   const active = vans.filter(van => van.status === 'active').length;
   const inspected = vans.filter(van => van.lastPreRoute?.date === today).length;
   return (
-    <Card>
-      <Stack row gap={14}>
-        <Ring done={active} total={count} />
-        <Stack grow gap={2}>
-          <Text variant="section">{t('list.active', {active, count})}</Text>
-          <Text variant="secondary">{t('list.inspected', {count: inspected})}</Text>
-        </Stack>
-      </Stack>
-    </Card>
+    <RingSummary
+      done={active}
+      total={count}
+      title={t('list.active', {active, count})}
+      detail={t('list.inspected', {count: inspected})}
+    />
   );
 };
 

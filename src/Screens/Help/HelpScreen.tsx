@@ -1,7 +1,16 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {version} from '../../../package.json';
-import {Card, Group, Icon, Row, Screen, SearchField, Stack, Text} from '../../Components';
+import {
+  AppVersion,
+  Card,
+  Group,
+  Icon,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+  Text,
+} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useNavigate} from '../../Navigations/useNavigate';
 import Answers from './components/Answers';
@@ -54,9 +63,7 @@ const HelpScreen = (): ReactNode => {
         <SearchField label={t('search')} value={search} onChange={setSearch} />
         <Answers search={search} />
       </Stack>
-      <Text variant="caption" center>
-        {t('version', {version})}
-      </Text>
+      <AppVersion />
     </Screen>
   );
 };

@@ -26,7 +26,7 @@ const WorkScreen = (): ReactNode => {
     <Screen>
       <Stack gap={2}>
         <Hero style={styles.banner}>
-          <Text variant="label" color="onFill" center numberOfLines={1}>
+          <Text variant="label" color="onFill" center>
             {org.name}
           </Text>
         </Hero>
@@ -41,7 +41,11 @@ const WorkScreen = (): ReactNode => {
         </Text>
       </Stack>
       <Stack row align="stretch">
-        <StatTile label={t('work.comingShifts')} value={coming?.length ?? '—'} />
+        <StatTile
+          label={t('work.comingShifts')}
+          value={coming?.length ?? '—'}
+          onPress={() => navigate.to('Schedule', {view: 'shifts'})}
+        />
         <Slot name="workStat" />
       </Stack>
       {GROUPS.map(group => (
@@ -64,7 +68,7 @@ const WorkScreen = (): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  banner: {height: 104},
+  banner: {paddingBottom: 68},
   avatar: {alignSelf: 'center', marginTop: -50, padding: 4, borderRadius: 46},
 });
 

@@ -7,10 +7,10 @@ import {
   Card,
   Denied,
   Divider,
+  Facts,
   Loaded,
   Screen,
   Section,
-  Stack,
   Text,
 } from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
@@ -28,10 +28,10 @@ const Details = ({found}: {found: ShownCase}): ReactNode => {
   const format = useFormat();
   const {syncState, photoIds} = found;
   const facts = [
-    [t('fields.driver'), found.driverName ?? t('unknownDriver')],
-    [t('fields.vehicle'), found.vehicleLabel ?? t('report.noVehicle')],
-    [t('fields.reporter'), found.reporterName],
-    [t('fields.reportedAt'), format.moment(found.reportedAt)],
+    {label: t('fields.driver'), value: found.driverName ?? t('unknownDriver')},
+    {label: t('fields.vehicle'), value: found.vehicleLabel ?? t('report.noVehicle')},
+    {label: t('fields.reporter'), value: found.reporterName},
+    {label: t('fields.reportedAt'), value: format.moment(found.reportedAt)},
   ];
   return (
     <>
@@ -47,12 +47,7 @@ const Details = ({found}: {found: ShownCase}): ReactNode => {
           {found.description}
         </Text>
         <Divider />
-        {facts.map(([label, value]) => (
-          <Stack key={label} row justify="space-between" align="flex-start" gap={16}>
-            <Text variant="secondary">{label}</Text>
-            <Text variant="label">{value}</Text>
-          </Stack>
-        ))}
+        <Facts facts={facts} />
       </Card>
       {photoIds.length > 0 && (
         <Section title={t('fields.photos')}>

@@ -1,26 +1,14 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {INCIDENT_STATUSES, INCIDENT_TYPES} from '../../../domain/incidents/records';
-import {
-  Button,
-  Card,
-  Chips,
-  EmptyState,
-  List,
-  Loaded,
-  Pill,
-  Screen,
-  Segmented,
-  Stack,
-  Text,
-} from '../../Components';
+import {Button, Chips, EmptyState, List, Loaded, Screen, Segmented, Stack} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useNavigate} from '../../Navigations/useNavigate';
-import CaseHeading from './components/CaseHeading';
+import CaseCard from './components/CaseCard';
 import {useCases, useWaitingCases, type CaseFilters} from './hooks/useCases';
 
 const IncidentsScreen = (): ReactNode => {
-  const {t} = useTranslation(['incidents', 'documents']);
+  const {t} = useTranslation('incidents');
   const {can} = useCompany();
   const navigate = useNavigate();
   const [filters, setFilters] = useState<CaseFilters>({status: 'open', type: 'all'});
@@ -65,26 +53,7 @@ const IncidentsScreen = (): ReactNode => {
             />
           </Stack>
         }
-        renderItem={found => (
-          <Card
-            outline={waiting.has(found.id) ? 'caution' : undefined}
-            onPress={() => navigate.to('Incident', {incidentId: found.incidentId})}>
-            <CaseHeading found={found} />
-            <Stack gap={2}>
-              <Text variant="label">
-                {[found.driverName, found.vehicleLabel].filter(Boolean).join(' · ')}
-              </Text>
-              <Text variant="secondary" numberOfLines={2}>
-                {found.description}
-              </Text>
-            </Stack>
-            {waiting.has(found.id) && (
-              <Stack row>
-                <Pill tone="caution" label={t('documents:status.toAcknowledge')} />
-              </Stack>
-            )}
-          </Card>
-        )}
+        renderItem={found => <CaseCard found={found} waiting={waiting.has(found.id)} />}
         empty={
           <Loaded source={cases}>
             {() => (

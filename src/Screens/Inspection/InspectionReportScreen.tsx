@@ -12,17 +12,17 @@ import {
   Screen,
   Section,
   SidePhoto,
+  SyncPill,
   VanDiagram,
 } from '../../Components';
 import {useRecord} from '../../hooks/data/useRecord';
-import {useMyInspections, type OwnInspection} from '../../hooks/fleet/useMyInspections';
+import {isUnsent, useMyInspections, type OwnInspection} from '../../hooks/fleet/useMyInspections';
 import {useVan} from '../../hooks/fleet/useVan';
 import type {ScreenProps} from '../../Navigations/area';
 import CheckedItems from './components/CheckedItems';
 import PhotoArrivals from './components/PhotoArrivals';
 import ReviewFlag from './components/ReviewFlag';
 import SideGrid from './components/SideGrid';
-import UnsentPill from './components/UnsentPill';
 
 const Report = ({inspection}: {inspection: OwnInspection}): ReactNode => {
   const {t} = useTranslation('inspection');
@@ -35,7 +35,7 @@ const Report = ({inspection}: {inspection: OwnInspection}): ReactNode => {
       <InspectionCard
         inspection={inspection}
         about={[van?.label ?? vehicleLabel, driver?.displayName].filter(Boolean).join(' · ')}>
-        <UnsentPill inspection={inspection} />
+        {isUnsent(inspection) && <SyncPill state={inspection.syncState} />}
       </InspectionCard>
       <ReviewFlag inspectionId={id} />
       <PhotoArrivals inspection={inspection} />

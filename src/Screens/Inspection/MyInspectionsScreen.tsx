@@ -11,15 +11,16 @@ import {
   Loaded,
   Screen,
   Section,
+  SyncPill,
 } from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {usePagedList} from '../../hooks/data/usePagedList';
+import {isUnsent} from '../../hooks/fleet/useMyInspections';
 import {useVan} from '../../hooks/fleet/useVan';
 import {useVanDay} from '../../hooks/fleet/useVanDay';
 import {usePending} from '../../hooks/outbox/useOutbox';
 import {useNavigate} from '../../Navigations/useNavigate';
 import {withPending} from '../../services/outbox/pending';
-import UnsentPill from './components/UnsentPill';
 import VanHeading from './components/VanHeading';
 
 const MyInspections = (): ReactNode => {
@@ -68,7 +69,7 @@ const MyInspections = (): ReactNode => {
           inspection={inspection}
           about={inspection.vehicleLabel}
           onPress={() => navigate.to('InspectionReport', {inspectionId: inspection.id})}>
-          <UnsentPill inspection={inspection} />
+          {isUnsent(inspection) && <SyncPill state={inspection.syncState} />}
         </InspectionCard>
       )}
       empty={

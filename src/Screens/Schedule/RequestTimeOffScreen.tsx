@@ -3,58 +3,37 @@ import {useTranslation} from 'react-i18next';
 import {requestTimeOff} from '../../../domain/schedule/callables';
 import {isYetToStart} from '../../../domain/schedule/shifts';
 import {daysIn} from '../../../domain/schedule/timeOff';
-import {
-  Banner,
-  Button,
-  DateField,
-  FormText,
-  FormValue,
-  Screen,
-  Stack,
-  Text,
-} from '../../Components';
+import {Banner, DateField, FormScreen, FormText, FormValue, Stack, Text} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useFeedback} from '../../context/FeedbackContext';
 import {useCall} from '../../hooks/data/useCall';
 import {useMyWork} from '../../hooks/data/useMyWork';
-import {useAction} from '../../hooks/useAction';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useNavigate} from '../../Navigations/useNavigate';
 
 const RequestTimeOffScreen = (): ReactNode => {
   const {t} = useTranslation('schedule');
-  const {today} = useCompany();
+  const {today, can} = useCompany();
   const {toast} = useFeedback();
   const call = useCall();
   const navigate = useNavigate();
   const form = useSchemaForm(requestTimeOff.input, {start: '', end: '', reason: ''});
-  const leave = useLeaveGuard(form.formState.isDirty);
   const [start, end] = form.watch(['start', 'end']);
   const affected = useMyWork().data?.coming.shifts.filter(
     shift => isYetToStart(shift) && start <= shift.date && shift.date <= end,
   );
 
-  const submit = useAction(
-    () =>
-      form.handleSubmit(async request => {
+  return (
+    <FormScreen
+      title={t('titles.request')}
+      allowed={can('writeOwn', 'timeOff')}
+      form={form}
+      submitLabel={t('request.send')}
+      onSubmit={async request => {
         await call(requestTimeOff, request);
         toast(t('request.sent'));
-        leave();
-        navigate.to('Schedule', {view: 'timeOff'});
-      })(),
-    {inline: true},
-  );
-
-  return (
-    <Screen
-      title={t('titles.request')}
-      footer={
-        <>
-          <Banner tone="danger" message={submit.error} />
-          <Button label={t('request.send')} busy={submit.busy} onPress={submit.run} />
-        </>
-      }>
+      }}
+      onDone={() => navigate.to('Schedule', {view: 'timeOff'})}>
       <Stack gap={4}>
         <Text variant="title">{t('request.heading')}</Text>
         <Text color="secondary">{t('request.explanation')}</Text>
@@ -95,7 +74,7 @@ const RequestTimeOffScreen = (): ReactNode => {
         hint={t('request.reasonHint')}
         multiline
       />
-    </Screen>
+    </FormScreen>
   );
 };
 

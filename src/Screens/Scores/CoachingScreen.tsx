@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Denied, IconButton, Screen, Segmented} from '../../Components';
+import {Button, Denied, Screen, Segmented} from '../../Components';
 import {GUTTER} from '../../constant/measures';
 import {useCompany} from '../../context/CompanyContext';
 import {useNavigate} from '../../Navigations/useNavigate';
@@ -21,9 +21,9 @@ const CoachingScreen = (): ReactNode => {
     <Screen
       title={t('titles.coaching')}
       scroll={false}
-      actions={
+      footer={
         can('writeAll', 'coaching') && (
-          <IconButton
+          <Button
             icon="create-outline"
             label={t('coaching.write')}
             onPress={() => navigate.to('CoachingComposer')}

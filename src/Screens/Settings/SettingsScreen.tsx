@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {version} from '../../../package.json';
-import {Avatar, Button, Group, Row, Screen, SwitchRow, Text} from '../../Components';
+import {AppVersion, Avatar, Button, Group, Row, Screen, SwitchRow} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
 import {useSignOut} from '../../hooks/account/useSignOut';
 import {LANGUAGES} from '../../i18n/resources';
@@ -83,9 +82,7 @@ const SettingsScreen = (): ReactNode => {
         label={t('access:signOut.label')}
         onPress={useSignOut()}
       />
-      <Text variant="caption" center>
-        {t('version', {version})}
-      </Text>
+      <AppVersion />
     </Screen>
   );
 };

@@ -7,7 +7,7 @@ import {useRecord} from '../../hooks/data/useRecord';
 import type {ScreenProps} from '../../Navigations/area';
 import WeekHours from './components/WeekHours';
 
-/** Where a manager's notice about someone's hours leads. */
+/** Someone else's hours, reached from their route or from a notice. */
 const TimecardScreen = ({route: {params}}: ScreenProps<'Timecard'>): ReactNode => {
   const {t} = useTranslation('timeclock');
   const {can} = useCompany();

@@ -3,17 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Button,
-  Card,
-  Chips,
+  ChipsField,
   Denied,
-  Field,
+  FormCard,
   FormText,
   FormValue,
-  IconTile,
   Loaded,
   Screen,
   Section,
-  Stack,
   Text,
 } from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
@@ -40,13 +37,7 @@ const SafetyAlertScreen = (): ReactNode => {
   }
   return (
     <Screen title={t('titles.weather')}>
-      <Card>
-        <Stack row gap={10}>
-          <IconTile icon="megaphone-outline" tone="caution" square />
-          <Text variant="section" role="heading" aria-level={2}>
-            {t('safety.title')}
-          </Text>
-        </Stack>
+      <FormCard icon="megaphone-outline" tone="caution" title={t('safety.title')}>
         <FormText
           control={form.control}
           name="summary"
@@ -54,14 +45,14 @@ const SafetyAlertScreen = (): ReactNode => {
           placeholder={t('safety.example')}
           multiline
         />
-        <Field label={t('safety.level')} hint={reach}>
-          <FormValue control={form.control} name="severity">
-            {bound => <Chips {...bound} label={t('safety.level')} options={severities} wrap />}
-          </FormValue>
-        </Field>
+        <FormValue control={form.control} name="severity">
+          {bound => (
+            <ChipsField {...bound} label={t('safety.level')} hint={reach} options={severities} />
+          )}
+        </FormValue>
         <Banner tone="danger" message={submit.error} />
         <Button label={t('safety.post')} busy={submit.busy} onPress={submit.run} />
-      </Card>
+      </FormCard>
       <Section title={t('onToday')}>
         <Loaded source={alerts}>
           {shown =>

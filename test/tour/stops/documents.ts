@@ -20,7 +20,14 @@ export const documents: Stop[] = [
   },
   {name: 'list', as: 'driver', go: ({fromWork}) => fromWork('documents:titles.list')},
   {name: 'text', as: 'driver', go: visit => open(visit, /^Vehicle use/)},
-  {name: 'pdf', as: 'driver', go: visit => open(visit, /^Winter driving/)},
+  {
+    name: 'pdf',
+    as: 'driver',
+    async go(visit) {
+      await open(visit, /^Winter driving/);
+      await visit.page.getByTitle('PDF').getByRole('img').first().waitFor();
+    },
+  },
   {
     name: 'sign',
     as: 'driver',
@@ -63,6 +70,7 @@ export const documents: Stop[] = [
     async go(visit) {
       const {page, t} = visit;
       await openInPanel(visit);
+      await page.button(t('panel.nextPage')).click();
       await page
         .getByRole('link', {name: t('documents:panel.record'), exact: true})
         .first()

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asksAcknowledgement, type Announcement} from '../../../../domain/announcements/records';
-import {Card, IconTile, Pill, ProgressBar, Stack, Text} from '../../../Components';
+import {Card, CardHeading, Pill, ProgressBar, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useReceipts} from '../../../hooks/outbox/useReceipts';
 import {useFormat} from '../../../hooks/useFormat';
@@ -33,20 +33,12 @@ const AnnouncementCard = ({announcement}: {announcement: Announcement}): ReactNo
     <Card
       outline={asked && !done ? 'caution' : undefined}
       onPress={() => navigate.to('Announcement', {announcementId: id})}>
-      <Stack row gap={12}>
-        <IconTile
-          icon={isPolicy ? 'shield-checkmark-outline' : 'megaphone-outline'}
-          tone={isPolicy ? 'caution' : 'accent'}
-          size={40}
-          square
-        />
-        <Stack grow gap={1}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="caption">
-            {[isPolicy && t('policy'), format.moment(sentAt)].filter(Boolean).join(' · ')}
-          </Text>
-        </Stack>
-      </Stack>
+      <CardHeading
+        icon={isPolicy ? 'shield-checkmark-outline' : 'megaphone-outline'}
+        tone={isPolicy ? 'caution' : 'accent'}
+        title={title}
+        subtitle={[isPolicy && t('policy'), format.moment(sentAt)].filter(Boolean).join(' · ')}
+      />
       <Text variant="secondary" numberOfLines={2}>
         {body.replace(/\s+/g, ' ')}
       </Text>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Announcement} from '../../../../domain/announcements/records';
-import {Avatar, Divider, Pill, Stack, Text} from '../../../Components';
+import {CardHeading, Divider, Pill, Stack, Text} from '../../../Components';
 import {useFormat} from '../../../hooks/useFormat';
 
 const Article = ({announcement}: {announcement: Announcement}): ReactNode => {
@@ -18,13 +18,7 @@ const Article = ({announcement}: {announcement: Announcement}): ReactNode => {
       <Text variant="title" role="heading" aria-level={2}>
         {title}
       </Text>
-      <Stack row gap={10}>
-        <Avatar name={authorName} size={36} />
-        <Stack grow gap={0}>
-          <Text variant="label">{authorName}</Text>
-          <Text variant="caption">{format.moment(sentAt)}</Text>
-        </Stack>
-      </Stack>
+      <CardHeading title={authorName} subtitle={format.moment(sentAt)} />
       <Divider />
       <Text variant="message" selectable>
         {body}

@@ -45,7 +45,13 @@ const SaveCodesStep = ({issue}: {issue(): Promise<string[]>}): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  box: {flexGrow: 1, flexBasis: '46%', paddingVertical: 10, borderRadius: radius.tag},
+  box: {
+    flexGrow: 1,
+    minWidth: '46%',
+    paddingHorizontal: 2,
+    paddingVertical: 10,
+    borderRadius: radius.tag,
+  },
   spaced: {letterSpacing: 0.5},
 });
 

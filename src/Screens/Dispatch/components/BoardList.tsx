@@ -2,22 +2,18 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  Avatar,
   Chips,
   EmptyState,
-  Group,
   IconButton,
   List,
-  Pill,
-  Row,
   SearchField,
   Section,
   Stack,
   Text,
 } from '../../../Components';
+import {GUTTER} from '../../../constant/measures';
 import {useCompany} from '../../../context/CompanyContext';
 import type {Day} from '../../../hooks/dispatch/useDay';
-import {useFormat} from '../../../hooks/useFormat';
 import {useNavigate} from '../../../Navigations/useNavigate';
 import {BOARD_VIEWS, boardRows, type BoardRow, type BoardView} from '../boardRows';
 import {useCallOuts} from '../hooks/useCallOuts';
@@ -25,13 +21,13 @@ import BoardSummary from './BoardSummary';
 import CallOutCard from './CallOutCard';
 import CallOutSheet from './CallOutSheet';
 import RouteCard from './RouteCard';
+import ShiftRow from './ShiftRow';
 import SpareVansButton from './SpareVansButton';
 import WaveHeading from './WaveHeading';
 
 const BoardList = ({day}: {day: Day}): ReactNode => {
   const {t} = useTranslation(['dispatch', 'common']);
   const {can} = useCompany();
-  const format = useFormat();
   const navigate = useNavigate();
   const callOuts = useCallOuts(day);
   const [view, setView] = useState<BoardView>('all');
@@ -69,21 +65,8 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
             onCover={() => setCoveringId(row.callOut.shift.memberId)}
           />
         );
-      case 'shift': {
-        const {memberId, start, end, clockedInAt} = row.shift;
-        return (
-          <Group>
-            <Row
-              leading={<Avatar name={day.nameOf(memberId)} />}
-              title={day.nameOf(memberId)}
-              subtitle={`${format.clock(start)} – ${format.clock(end)}`}
-              trailing={
-                clockedInAt !== null && <Pill label={t('checks.clockedIn.done')} tone="success" />
-              }
-            />
-          </Group>
-        );
-      }
+      case 'shift':
+        return <ShiftRow name={day.nameOf(row.shift.memberId)} shift={row.shift} />;
     }
   }
 
@@ -105,9 +88,10 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
         )}
         header={
           <Stack>
-            <BoardSummary day={day} />
+            {/* While the keyboard is up, the results need the room. */}
+            {search === null && <BoardSummary day={day} />}
             <Stack row gap={4}>
-              <Stack grow>
+              <Stack grow style={styles.filters}>
                 {search === null ? (
                   <Chips<BoardView>
                     label={t('views.label')}
@@ -116,7 +100,12 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
                     onChange={setView}
                   />
                 ) : (
-                  <SearchField label={t('searchRoutes')} value={search} onChange={setSearch} />
+                  <SearchField
+                    label={t('searchRoutes')}
+                    value={search}
+                    autoFocus
+                    onChange={setSearch}
+                  />
                 )}
               </Stack>
               <IconButton
@@ -147,6 +136,9 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
   );
 };
 
-const styles = StyleSheet.create({heading: {paddingTop: 10}});
+const styles = StyleSheet.create({
+  heading: {paddingTop: 10},
+  filters: {marginLeft: -GUTTER, paddingLeft: GUTTER, overflow: 'hidden'},
+});
 
 export default BoardList;

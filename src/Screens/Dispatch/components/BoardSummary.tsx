@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {readyCount} from '../../../../domain/dispatch/board';
 import {needsDriver} from '../../../../domain/dispatch/readiness';
 import {timeOffRequests} from '../../../../domain/schedule/timeOff';
-import {Button, Stack, StatTile} from '../../../Components';
+import {Button, ButtonRow, Stack, StatTile} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useList} from '../../../hooks/data/useList';
 import type {Day} from '../../../hooks/dispatch/useDay';
@@ -26,6 +26,7 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
           }
         : null,
     ).data?.length ?? 0;
+  const ready = readyCount(statuses);
   const open = statuses.filter(needsDriver).length;
   const calledOut = shifts.filter(shift => shift.status === 'called_out').length;
   return (
@@ -34,8 +35,8 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
         <StatTile label={t('counts.routes')} value={statuses.length} />
         <StatTile
           label={t(date === today ? 'counts.ready' : 'counts.staffed')}
-          value={readyCount(statuses)}
-          tone="success"
+          value={ready}
+          tone={ready > 0 ? 'success' : undefined}
         />
         <StatTile label={t('counts.open')} value={open} tone={open > 0 ? 'caution' : undefined} />
         <StatTile
@@ -44,7 +45,7 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
           tone={calledOut > 0 ? 'danger' : undefined}
         />
       </Stack>
-      <Stack row align="stretch">
+      <ButtonRow>
         <Button
           look="tinted"
           compact
@@ -69,7 +70,7 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
             onPress={() => navigate.to('Approvals')}
           />
         )}
-      </Stack>
+      </ButtonRow>
     </Stack>
   );
 };

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {callOut} from '../../../../domain/dispatch/callables';
 import {CALL_OUT_REASONS} from '../../../../domain/dispatch/callOuts';
-import {Banner, Button, Chips, Field, FormText, FormValue} from '../../../Components';
+import {Banner, Button, ChipsField, FormText, FormValue} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useCall} from '../../../hooks/data/useCall';
 import {useAction} from '../../../hooks/useAction';
@@ -41,20 +41,12 @@ const CallOutForm = ({form, dates, onSent}: Props): ReactNode => {
 
   return (
     <>
-      {(
-        [
-          ['date', days],
-          ['reason', reasons],
-        ] as const
-      ).map(([name, options]) => (
-        <FormValue key={name} control={control} name={name}>
-          {({error, ...bound}) => (
-            <Field label={t(`callOut.${name}`)} error={error}>
-              <Chips<string> wrap label={t(`callOut.${name}`)} options={options} {...bound} />
-            </Field>
-          )}
-        </FormValue>
-      ))}
+      <FormValue control={control} name="date">
+        {bound => <ChipsField {...bound} label={t('callOut.date')} options={days} />}
+      </FormValue>
+      <FormValue control={control} name="reason">
+        {bound => <ChipsField {...bound} label={t('callOut.reason')} options={reasons} />}
+      </FormValue>
       <FormText control={control} name="note" label={t('callOut.note')} />
       {send.error ? (
         <Banner tone="danger" message={t('callOut.notSent')} detail={send.error} />

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {workingShiftOf} from '../../../../domain/dispatch/personDay';
 import type {Candidate} from '../../../../domain/dispatch/replacement';
-import {Avatar, Pill, Stack, Text, Touch} from '../../../Components';
+import {CardHeading, Pill, Stack, Touch} from '../../../Components';
+import {TARGET} from '../../../constant/measures';
 import {useFormat} from '../../../hooks/useFormat';
 import CallButton from './CallButton';
 
@@ -20,47 +21,43 @@ const CandidateRow = ({candidate, number, disabled, onChoose}: Props): ReactNode
   const {member, availability, qualified, overtime, weekMinutes} = candidate;
   const duty = workingShiftOf(candidate)?.kind ?? 'off';
   return (
-    <Stack row style={styles.row}>
+    <View>
       <Touch disabled={disabled} haptic="choice" onPress={onChoose} style={styles.choice}>
-        <Avatar name={member.displayName} size={36} />
-        <Stack grow gap={2}>
-          <Text variant="strong">{member.displayName}</Text>
-          <Text variant="caption">
-            {weekMinutes > 0
-              ? t('cover.hours', {duration: format.duration(weekMinutes)})
-              : t('cover.noHours')}
-          </Text>
-          <Stack row wrap gap={4} style={styles.reasons}>
-            <Pill label={t(`duties.${duty}`)} tone={duty === 'standby' ? 'accent' : 'neutral'} />
-            {availability === 'preferred' && (
-              <Pill label={t('availability.preferred')} tone="accent" icon="star" />
-            )}
-            {qualified === true && (
-              <Pill label={t('cover.qualified')} tone="success" icon="checkmark" />
-            )}
-            {qualified === false && (
-              <Pill label={t('cover.unqualified')} tone="danger" icon="close" />
-            )}
-            {overtime && <Pill label={t('cover.overtime')} tone="caution" icon="time-outline" />}
-          </Stack>
+        <View style={styles.besideCall}>
+          <CardHeading
+            title={member.displayName}
+            subtitle={
+              weekMinutes > 0
+                ? t('cover.hours', {duration: format.duration(weekMinutes)})
+                : t('cover.noHours')
+            }
+          />
+        </View>
+        <Stack row wrap gap={4}>
+          <Pill label={t(`duties.${duty}`)} tone={duty === 'standby' ? 'accent' : 'neutral'} />
+          {availability === 'preferred' && (
+            <Pill label={t('availability.preferred')} tone="accent" icon="star" />
+          )}
+          {qualified === true && (
+            <Pill label={t('cover.qualified')} tone="success" icon="checkmark" />
+          )}
+          {qualified === false && (
+            <Pill label={t('cover.unqualified')} tone="danger" icon="close" />
+          )}
+          {overtime && <Pill label={t('cover.overtime')} tone="caution" icon="time-outline" />}
         </Stack>
       </Touch>
-      <CallButton name={member.displayName} number={number} />
-    </Stack>
+      <View style={styles.call}>
+        <CallButton name={member.displayName} number={number} />
+      </View>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {paddingRight: 10},
-  choice: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: 10,
-    padding: 12,
-    paddingRight: 0,
-  },
-  reasons: {marginTop: 4},
+  choice: {gap: 8, padding: 12},
+  besideCall: {paddingRight: TARGET},
+  call: {position: 'absolute', top: 10, right: 10},
 });
 
 export default CandidateRow;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {compareText} from '../../../../domain/core/text';
 import {addDays} from '../../../../domain/core/time';
 import {isCalledOut, isOver} from '../../../../domain/dispatch/callOuts';
-import {Button, Card, IconTile, Stack, Text} from '../../../Components';
+import {Button, Card, CardHeading, Stack} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useMyWork} from '../../../hooks/data/useMyWork';
 import {useNow} from '../../../hooks/useNow';
@@ -29,18 +29,12 @@ const MyCallOut = (): ReactNode => {
     <>
       {near.filter(isCalledOut).map(shift => (
         <Card key={shift.id}>
-          <Stack row gap={12}>
-            <IconTile
-              icon={shift.replacedById ? 'checkmark-done' : 'hourglass-outline'}
-              tone={shift.replacedById ? 'success' : 'caution'}
-            />
-            <Stack grow gap={1}>
-              <Text variant="strong">{t('mine.calledOut', {date: shift.date})}</Text>
-              <Text variant="secondary">
-                {t(shift.replacedById ? 'mine.covered' : 'mine.open')}
-              </Text>
-            </Stack>
-          </Stack>
+          <CardHeading
+            icon={shift.replacedById ? 'checkmark-done' : 'hourglass-outline'}
+            tone={shift.replacedById ? 'success' : 'caution'}
+            title={t('mine.calledOut', {date: shift.date})}
+            subtitle={t(shift.replacedById ? 'mine.covered' : 'mine.open')}
+          />
           {!shift.replacedById && (
             <Stack row>
               <UndoButton

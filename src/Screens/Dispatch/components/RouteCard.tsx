@@ -25,12 +25,16 @@ const RouteCard = ({day, status}: {day: Day; status: RouteStatus}): ReactNode =>
     <Card label={route.code} outline={look.tone === 'danger' ? 'danger' : undefined}>
       <Touch onPress={() => navigate.to('Route', {date: route.date, routeId: route.id})}>
         <Stack>
-          <Stack row>
+          <Stack row align="flex-start">
             <Stack row wrap grow align="baseline" style={{rowGap: 0}}>
               <Text variant="section" color="brandText">
                 {route.code}
               </Text>
-              {driver && <Text variant="strong">{driver.displayName}</Text>}
+              {driver && (
+                <Text variant="strong" numberOfLines={2}>
+                  {driver.displayName}
+                </Text>
+              )}
               {route.isExtra && (
                 <Text variant="overline" color="accent">
                   {t('extra')}

@@ -18,18 +18,17 @@ const SeatPicker = ({day, route, seat, onChoose, onClose}: Props): ReactNode => 
   const {t} = useTranslation('dispatch');
   // The list covers the route, so a change made behind it wasn't seen, and refuses this one.
   const [seen] = useState(route);
+  const choices = useSeatChoices(day);
+  const unassign = seen[seat] ? [{value: '', label: t('unassign')}] : [];
   return (
-    <Loaded source={useSeatChoices(day)}>
-      {({[seat]: options}) => (
-        <PickerSheet
-          label={t(`choose.${seat}`, {code: seen.code})}
-          options={seen[seat] ? [{value: '', label: t('unassign')}, ...options] : options}
-          value={seen[seat]}
-          onChange={id => onChoose(seen, seat, id || null)}
-          onClose={onClose}
-        />
-      )}
-    </Loaded>
+    <PickerSheet
+      label={t(`choose.${seat}`, {code: seen.code})}
+      options={choices.data ? [...unassign, ...choices.data[seat]] : []}
+      value={seen[seat]}
+      empty={choices.data ? undefined : <Loaded source={choices}>{() => null}</Loaded>}
+      onChange={id => onChoose(seen, seat, id || null)}
+      onClose={onClose}
+    />
   );
 };
 

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Group, Sheet, Stack, Text, useOverlayTurn} from '../../../Components';
+import {Button, ButtonRow, Group, Sheet, Text, useOverlayTurn} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useSignOut} from '../../../hooks/account/useSignOut';
 import {useNavigate} from '../../../Navigations/useNavigate';
@@ -36,7 +36,7 @@ const DocumentNotice = (): ReactNode => {
           {t('notice.more', {more: count - LISTED})}
         </Text>
       )}
-      <Stack row>
+      <ButtonRow>
         <Button look="quiet" grow={2} label={t('notice.later')} onPress={putOff} />
         <Button
           grow={3}
@@ -45,7 +45,7 @@ const DocumentNotice = (): ReactNode => {
             second ? navigate.to('Documents') : navigate.to('Document', {documentId: first.id})
           }
         />
-      </Stack>
+      </ButtonRow>
       <Button
         look="link"
         icon="log-out-outline"

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {statusOf, type CompanyDocument} from '../../../../domain/documents/records';
-import {Icon, IconTile, Pill, Stack, Text, Touch} from '../../../Components';
+import {Chevron, IconTile, Pill, Stack, Text, Touch} from '../../../Components';
 import type {Tone} from '../../../constant/colors';
 import {useNavigate} from '../../../Navigations/useNavigate';
 import type {Shelves} from '../hooks/useMyDocuments';
@@ -45,7 +45,7 @@ const DocumentRow = ({
           <Text variant="caption">{t('version', {version})}</Text>
         </Stack>
       </Stack>
-      <Icon name="chevron-forward" size={16} color="secondary" />
+      <Chevron />
     </Touch>
   );
 };

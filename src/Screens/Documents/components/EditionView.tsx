@@ -1,60 +1,11 @@
-import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Edition} from '../../../../domain/documents/records';
-import {Card, EmptyState, Skeleton, Text} from '../../../Components';
+import {Card, Text} from '../../../Components';
 import {GUTTER, radius} from '../../../constant/measures';
-import {useDevice} from '../../../context/DeviceContext';
-import {useFile} from '../../../hooks/outbox/useFile';
 import {useFormat} from '../../../hooks/useFormat';
-import {useErrorText} from '../../../hooks/useWording';
-
-type OnReadable = (readable: boolean) => void;
-
-const Pdf = ({fileId, onReadable}: {fileId: string; onReadable?: OnReadable}): ReactNode => {
-  const {t} = useTranslation(['documents', 'common']);
-  const {PdfView, crashes} = useDevice();
-  const errorText = useErrorText();
-  const {data: uri, status, error, retry} = useFile({id: fileId, type: 'pdf'});
-  const [broken, setBroken] = useState(false);
-
-  const readable = uri !== undefined && !broken;
-  const tell = useEffectEvent(() => onReadable?.(readable));
-  useEffect(() => tell(), [readable]);
-
-  if (readable) {
-    return (
-      <PdfView
-        uri={uri}
-        onError={fault => {
-          crashes.report(fault);
-          setBroken(true);
-        }}
-      />
-    );
-  }
-  if (status === 'loading') return <Skeleton />;
-  return (
-    <ScrollView>
-      {status === 'offline' ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="neutral"
-          title={t('pdf.offline')}
-          message={t('pdf.offlineDetail')}
-        />
-      ) : (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('pdf.failed')}
-          message={broken ? t('pdf.broken') : errorText(error)}
-          action={{label: t('common:tryAgain'), onPress: broken ? () => setBroken(false) : retry}}
-        />
-      )}
-    </ScrollView>
-  );
-};
+import Pdf from './Pdf';
 
 /** One version of a document, filling the screen. */
 const EditionView = ({
@@ -62,7 +13,7 @@ const EditionView = ({
   onPdfReadable,
 }: {
   edition: Edition;
-  onPdfReadable?: OnReadable;
+  onPdfReadable?(readable: boolean): void;
 }): ReactNode => {
   const {t} = useTranslation('documents');
   const format = useFormat();

@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {Refusal} from '../../../../domain/core/refusal';
 import type {CompanyDocument} from '../../../../domain/documents/records';
 import {isSignature, svgOf, type Stroke} from '../../../../domain/documents/signature';
-import {Button, Sheet, Stack, Text} from '../../../Components';
+import {Button, ButtonRow, Sheet, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {usePhoneServices} from '../../../context/ServicesContext';
 import {useReceipts} from '../../../hooks/outbox/useReceipts';
 import {useAction} from '../../../hooks/useAction';
+import {useConfirmDiscard} from '../../../hooks/useConfirmDiscard';
 import {subjectOf} from '../hooks/useMyDocuments';
 import SignaturePad from './SignaturePad';
 
@@ -29,8 +30,9 @@ const SignSheet = ({
     await acknowledge(subjectOf(document), await localFiles.keepDrawing(svgOf(strokes)));
     onClose();
   });
+  const leave = useConfirmDiscard(isSignature(strokes), onClose);
   return (
-    <Sheet title={t('sign.title')} onClose={onClose} holdsInput>
+    <Sheet title={t('sign.title')} onClose={leave} holdsInput>
       <Text color="secondary">
         {t('sign.statement', {
           name: me.displayName,
@@ -39,10 +41,10 @@ const SignSheet = ({
         })}
       </Text>
       <SignaturePad strokes={strokes} onChange={setStrokes} />
-      <Stack row>
+      <ButtonRow>
         <Button look="quiet" grow={2} label={t('sign.clear')} onPress={() => setStrokes([])} />
         <Button grow={3} label={t('sign.submit')} busy={sign.busy} onPress={sign.run} />
-      </Stack>
+      </ButtonRow>
     </Sheet>
   );
 };

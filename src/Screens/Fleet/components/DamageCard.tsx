@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Damage} from '../../../../domain/fleet/damage';
-import {Card, Icon, Stack, Text, VanDrawing} from '../../../Components';
+import {Card, Chevron, Stack, Text, VanDrawing} from '../../../Components';
 import FindingTrail from './FindingTrail';
 
 const DamageCard = ({damage, onPress}: {damage: Damage; onPress?(): void}): ReactNode => {
@@ -14,7 +14,7 @@ const DamageCard = ({damage, onPress}: {damage: Damage; onPress?(): void}): Reac
           <Text variant="strong">{damage.note || t('damage.noNote')}</Text>
           <Text variant="secondary">{t(`sides.${damage.side}`)}</Text>
         </Stack>
-        {onPress && <Icon name="chevron-forward" size={16} color="secondary" />}
+        {onPress && <Chevron />}
       </Stack>
       <FindingTrail finding={damage} />
     </Card>

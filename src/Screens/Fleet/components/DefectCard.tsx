@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Defect} from '../../../../domain/fleet/defects';
-import {Card, IconTile, Pill, Stack, Text} from '../../../Components';
+import {Card, CardHeading, Pill, Text} from '../../../Components';
 import {useItemName} from '../../../hooks/fleet/useItemName';
 import FindingTrail from './FindingTrail';
 
@@ -13,13 +13,12 @@ const DefectCard = ({defect, children}: {defect: Defect; children?: ReactNode}):
   const state = defect.repair ? 'closed' : defect.critical ? 'critical' : 'open';
   return (
     <Card label={name}>
-      <Stack row gap={12}>
-        <IconTile icon="construct-outline" tone={TONES[state]} square />
-        <Text variant="strong" grow>
-          {name}
-        </Text>
-        <Pill tone={TONES[state]} label={t(`defects.states.${state}`)} />
-      </Stack>
+      <CardHeading
+        icon="construct-outline"
+        tone={TONES[state]}
+        title={name}
+        aside={<Pill tone={TONES[state]} label={t(`defects.states.${state}`)} />}
+      />
       {defect.note ? <Text>{defect.note}</Text> : null}
       <FindingTrail finding={defect} />
       {children}

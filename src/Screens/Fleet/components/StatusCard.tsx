@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Divider,
+  Facts,
   Pill,
   Stack,
   STATUS_TONES,
@@ -24,9 +25,9 @@ const StatusCard = ({van}: {van: Vehicle}): ReactNode => {
   const tone = STATUS_TONES[van.status];
   const unsafe = van.status === 'active' && hasCriticalDefect(van);
   const facts = [
-    [t('fields.plate'), van.plate],
-    [t('fields.vin'), van.vin],
-    [t('fields.lastPreRoute'), van.lastPreRoute && format.day(van.lastPreRoute.date)],
+    {label: t('fields.plate'), value: van.plate},
+    {label: t('fields.vin'), value: van.vin},
+    {label: t('fields.lastPreRoute'), value: van.lastPreRoute && format.day(van.lastPreRoute.date)},
   ];
   return (
     <Card>
@@ -40,16 +41,7 @@ const StatusCard = ({van}: {van: Vehicle}): ReactNode => {
       {van.status !== 'active' && <Banner tone={tone} message={van.statusNote} />}
       {unsafe && <Banner tone="danger" message={t('status.unsafe')} />}
       <Divider />
-      <Stack gap={4}>
-        {facts.map(([name, value]) => (
-          <Stack key={name} row justify="space-between">
-            <Text variant="secondary">{name}</Text>
-            <Text variant="label" selectable>
-              {value || '—'}
-            </Text>
-          </Stack>
-        ))}
-      </Stack>
+      <Facts facts={facts} />
       {can('writeAll', 'fleet') && (
         <Button
           look={unsafe ? 'danger' : 'outline'}

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {changeVanStatus} from '../../../../domain/fleet/callables';
 import type {Vehicle} from '../../../../domain/fleet/vehicles';
-import {Banner, Chips, FormSheet, FormText, FormValue} from '../../../Components';
+import {Banner, ChipsField, FormSheet, FormText, FormValue} from '../../../Components';
 import {useCall} from '../../../hooks/data/useCall';
 import {useStatusForm} from '../../../hooks/fleet/useStatusForm';
 
@@ -18,7 +18,7 @@ const StatusSheet = ({van, onClose}: {van: Vehicle; onClose(): void}): ReactNode
       onSubmit={input => call(changeVanStatus, input)}
       onClose={onClose}>
       <FormValue control={form.control} name="status">
-        {bound => <Chips {...bound} wrap label={t('fields.status')} options={options} />}
+        {bound => <ChipsField {...bound} label={t('fields.status')} options={options} />}
       </FormValue>
       <Banner tone="caution" message={warning} />
       <FormText

@@ -4,7 +4,7 @@ import {assignVan} from '../../../../domain/dispatch/callables';
 import {routes, type Route} from '../../../../domain/dispatch/routes';
 import {spareVanFor} from '../../../../domain/dispatch/spareVan';
 import type {Vehicle} from '../../../../domain/fleet/vehicles';
-import {Button, Card, IconTile, Stack, Text} from '../../../Components';
+import {Button, Card, CardHeading, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useFeedback} from '../../../context/FeedbackContext';
 import {useCall} from '../../../hooks/data/useCall';
@@ -53,13 +53,12 @@ const StrandedRoutes = ({van}: {van: Vehicle}): ReactNode => {
   });
   return stranded.data?.map(route => (
     <Card key={route.id} outline="danger">
-      <Stack row gap={12}>
-        <IconTile icon="navigate-outline" tone="danger" square />
-        <Stack grow gap={0}>
-          <Text variant="strong">{t('notices.routeNeedsVan.title', {code: route.code})}</Text>
-          <Text variant="secondary">{format.day(route.date)}</Text>
-        </Stack>
-      </Stack>
+      <CardHeading
+        icon="navigate-outline"
+        tone="danger"
+        title={t('notices.routeNeedsVan.title', {code: route.code})}
+        subtitle={format.day(route.date)}
+      />
       {can('writeAll', 'dispatch') && <Swap route={route} />}
     </Card>
   ));

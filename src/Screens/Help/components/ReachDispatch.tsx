@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {dispatchChannelIdOf} from '../../../../domain/chat/channels';
-import {Button, Stack, Text} from '../../../Components';
+import {Button, ButtonRow, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useDial} from '../../../hooks/useDial';
 import {useNavigate} from '../../../Navigations/useNavigate';
@@ -14,13 +13,13 @@ const ReachDispatch = (): ReactNode => {
   const navigate = useNavigate();
   const number = org.dispatchPhone;
   return (
-    <Stack row wrap>
+    <ButtonRow>
       {number ? (
         <Button
           compact
           icon="call-outline"
           label={t('call')}
-          style={styles.button}
+          grow={1}
           onPress={() => dial(number)}
         />
       ) : null}
@@ -30,15 +29,13 @@ const ReachDispatch = (): ReactNode => {
           compact
           icon="chatbubble-outline"
           label={t('message')}
-          style={styles.button}
+          grow={1}
           onPress={() => navigate.to('Thread', {channelId: dispatchChannelIdOf(org.id)})}
         />
       )}
       {!number && <Text variant="caption">{t('noNumber')}</Text>}
-    </Stack>
+    </ButtonRow>
   );
 };
-
-const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});
 
 export default ReachDispatch;

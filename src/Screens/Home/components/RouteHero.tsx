@@ -6,16 +6,38 @@ import {Hero, Icon, Stack, Text, type IconName} from '../../../Components';
 import {useColors} from '../../../hooks/useColors';
 import {useFormat} from '../../../hooks/useFormat';
 
+interface FactProps {
+  icon: IconName;
+  label: string;
+  value: string | number | null;
+}
+
+const Fact = ({icon, label, value}: FactProps): ReactNode => {
+  const {t} = useTranslation('home');
+  const {onFillFaint} = useColors();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value ?? t('route.unknown')}`}
+      style={[styles.fact, {borderLeftColor: onFillFaint}]}>
+      <View style={[styles.disc, {backgroundColor: onFillFaint}]}>
+        <Icon name={icon} size={16} color="onFill" />
+      </View>
+      <Text variant="caption" color="onFill" center>
+        {label}
+      </Text>
+      <Text variant="section" color="onFill" center>
+        {value ?? '—'}
+      </Text>
+    </View>
+  );
+};
+
+/** Its four facts stand on one line, or two by two where that is too narrow. */
 const RouteHero = ({route}: {route: Route}): ReactNode => {
   const {t} = useTranslation('home');
   const format = useFormat();
-  const {onFillFaint} = useColors();
-  const facts: [IconName, string, string | undefined | null][] = [
-    ['navigate-outline', t('route.code'), route.code],
-    ['location-outline', t('route.staging'), route.stagingLocation],
-    ['cube-outline', t('route.packages'), route.packageCount?.toString()],
-    ['people-outline', t('route.standUp'), route.standUpTime && format.clock(route.standUpTime)],
-  ];
   return (
     <Hero>
       <Stack row wrap justify="space-between" gap={2}>
@@ -26,26 +48,20 @@ const RouteHero = ({route}: {route: Route}): ReactNode => {
           {format.day(route.date)}
         </Text>
       </Stack>
-      <Stack row wrap align="stretch" gap={0} style={styles.facts}>
-        {facts.map(([icon, label, value], index) => (
-          <View
-            key={icon}
-            accessible
-            role="group"
-            aria-label={`${label}: ${value ?? t('route.unknown')}`}
-            style={[styles.fact, index > 0 && {borderLeftWidth: 1, borderLeftColor: onFillFaint}]}>
-            <View style={[styles.disc, {backgroundColor: onFillFaint}]}>
-              <Icon name={icon} size={16} color="onFill" />
-            </View>
-            <Text variant="caption" color="onFill" center>
-              {label}
-            </Text>
-            <Text variant="section" color="onFill" center>
-              {value ?? '—'}
-            </Text>
-          </View>
-        ))}
-      </Stack>
+      <View style={styles.facts}>
+        <View style={styles.pair}>
+          <Fact icon="navigate-outline" label={t('route.code')} value={route.code} />
+          <Fact icon="location-outline" label={t('route.staging')} value={route.stagingLocation} />
+        </View>
+        <View style={styles.pair}>
+          <Fact icon="cube-outline" label={t('route.packages')} value={route.packageCount} />
+          <Fact
+            icon="people-outline"
+            label={t('route.standUp')}
+            value={route.standUpTime && format.clock(route.standUpTime)}
+          />
+        </View>
+      </View>
       {route.departureTime && (
         <Text variant="caption" color="onFill" center>
           {[t('route.departs', {time: route.departureTime}), route.serviceType]
@@ -58,8 +74,23 @@ const RouteHero = ({route}: {route: Route}): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  facts: {marginHorizontal: -14, rowGap: 14},
-  fact: {flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: 2, paddingHorizontal: 3},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -14,
+    rowGap: 14,
+    overflow: 'hidden',
+  },
+  // Pushes the divider that starts a line out of sight.
+  pair: {flexDirection: 'row', flexGrow: 1, flexShrink: 1, marginLeft: -1},
+  fact: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 3,
+    borderLeftWidth: 1,
+  },
   disc: {
     width: 32,
     height: 32,

@@ -14,7 +14,7 @@ const Shortcuts = (): ReactNode => {
       {shortcuts.map(({screen, label, icon, tone}) => (
         <Touch key={screen} onPress={() => navigate.to(screen)} style={styles.shortcut}>
           <IconTile icon={icon} tone={tone} size={46} square />
-          <Text variant="micro" center maxFontSizeMultiplier={1.2}>
+          <Text variant="micro" center numberOfLines={1} adjustsFontSizeToFit>
             {wording(label)}
           </Text>
         </Touch>

@@ -1,19 +1,20 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, IconTile, Pill, ProgressBar, Stack, Text} from '../../../Components';
-import type {Tone} from '../../../constant/colors';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  CardHeading,
+  ProgressBar,
+  SYNC_LOOKS,
+  SyncPill,
+  Text,
+} from '../../../Components';
 import {useFeedback} from '../../../context/FeedbackContext';
 import {usePhoneServices} from '../../../context/ServicesContext';
 import {useAction} from '../../../hooks/useAction';
 import {useFormat} from '../../../hooks/useFormat';
-import {syncStateOf, type Item, type SyncState} from '../../../services/outbox/item';
-
-const TONES: Record<SyncState, Tone> = {
-  queued: 'caution',
-  uploading: 'accent',
-  synced: 'success',
-  failed: 'danger',
-};
+import {syncStateOf, type Item} from '../../../services/outbox/item';
 
 const KIND_ICONS = {
   inspections: 'clipboard-outline',
@@ -49,17 +50,15 @@ const UnsentCard = ({item}: {item: Item}): ReactNode => {
 
   return (
     <Card label={title} outline={state === 'failed' ? 'danger' : undefined}>
-      <Stack row gap={12}>
-        <IconTile icon={KIND_ICONS[kind]} />
-        <Stack grow gap={0}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="secondary">{format.moment(item.savedAt)}</Text>
-        </Stack>
-        <Pill tone={TONES[state]} label={t(`common:syncStates.${state}`)} />
-      </Stack>
+      <CardHeading
+        icon={KIND_ICONS[kind]}
+        title={title}
+        subtitle={format.moment(item.savedAt)}
+        aside={<SyncPill state={state} />}
+      />
       {item.files.length > 0 && (
         <>
-          <ProgressBar share={sent / item.files.length} tone={TONES[state]} />
+          <ProgressBar share={sent / item.files.length} tone={SYNC_LOOKS[state].tone} />
           <Text variant="caption">{t('unsent.files', {sent, count: item.files.length})}</Text>
         </>
       )}
@@ -71,7 +70,7 @@ const UnsentCard = ({item}: {item: Item}): ReactNode => {
           <Text variant="secondary" color="danger">
             {t(`unsent.reasons.${item.refusal ?? 'tooManyTries'}`)}
           </Text>
-          <Stack row>
+          <ButtonRow>
             <Button
               look="quiet"
               compact
@@ -80,7 +79,7 @@ const UnsentCard = ({item}: {item: Item}): ReactNode => {
               onPress={discard.run}
             />
             <Button compact grow={3} icon="refresh" label={t('common:retry')} onPress={retry.run} />
-          </Stack>
+          </ButtonRow>
         </>
       )}
     </Card>

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IncidentCase, IncidentNote} from '../../../../domain/incidents/records';
-import {Avatar, Button, Card, Pill, Section, Stack, Text} from '../../../Components';
+import {Button, ButtonRow, Card, CardHeading, Pill, Section, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useFormat} from '../../../hooks/useFormat';
 import NoteSheet, {type NotePurpose} from './NoteSheet';
@@ -11,14 +11,11 @@ const Note = ({note: {authorName, at, text, status}}: {note: IncidentNote}): Rea
   const format = useFormat();
   return (
     <Card>
-      <Stack row gap={10}>
-        <Avatar name={authorName} size={32} />
-        <Stack grow gap={0}>
-          <Text variant="label">{authorName}</Text>
-          <Text variant="caption">{format.moment(at)}</Text>
-        </Stack>
-        {status && <Pill label={t(`followUp.changed.${status}`)} />}
-      </Stack>
+      <CardHeading
+        title={authorName}
+        subtitle={format.moment(at)}
+        aside={status && <Pill label={t(`followUp.changed.${status}`)} />}
+      />
       {text !== '' && <Text selectable>{text}</Text>}
     </Card>
   );
@@ -35,7 +32,7 @@ const FollowUp = ({found: {incidentId, notes, status}}: {found: IncidentCase}): 
         <Note key={index} note={note} />
       ))}
       {notes.length === 0 && <Text variant="secondary">{t('followUp.none')}</Text>}
-      <Stack row align="stretch">
+      <ButtonRow>
         {can('writeOwn', 'incidents') && (
           <Button
             look="outline"
@@ -54,7 +51,7 @@ const FollowUp = ({found: {incidentId, notes, status}}: {found: IncidentCase}): 
             onPress={() => setWriting(nextStatus)}
           />
         )}
-      </Stack>
+      </ButtonRow>
       {writing && (
         <NoteSheet
           incidentId={incidentId}

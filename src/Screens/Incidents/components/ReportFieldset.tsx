@@ -3,15 +3,7 @@ import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {INCIDENT_TYPES, type IncidentFacts} from '../../../../domain/incidents/records';
 import type {ReportFields} from '../../../../domain/incidents/report';
-import {
-  Chips,
-  DateField,
-  Field,
-  FormText,
-  FormValue,
-  PickerField,
-  Stack,
-} from '../../../Components';
+import {ChipsField, DateField, FormText, FormValue, PickerField, Stack} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useMembers} from '../../../hooks/data/useDirectory';
 import {useInspectionKit} from '../../../hooks/fleet/useInspectionKit';
@@ -32,15 +24,12 @@ const ReportFieldset = ({
   return (
     <>
       <FormValue control={control} name="type">
-        {({error, ...bound}) => (
-          <Field label={t('fields.type')} error={error}>
-            <Chips
-              {...bound}
-              wrap
-              label={t('fields.type')}
-              options={INCIDENT_TYPES.map(value => ({value, label: t(`types.${value}`)}))}
-            />
-          </Field>
+        {bound => (
+          <ChipsField
+            {...bound}
+            label={t('fields.type')}
+            options={INCIDENT_TYPES.map(value => ({value, label: t(`types.${value}`)}))}
+          />
         )}
       </FormValue>
       {aboutAnyone && (

@@ -80,11 +80,10 @@ const ChecklistRow = ({item, reported, missed, onChange}: Props): ReactNode => {
 const styles = StyleSheet.create({
   row: {paddingHorizontal: 12, paddingVertical: 8},
   answer: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: 3,
-    minWidth: 66,
-    paddingHorizontal: 8,
+    minWidth: 56,
+    paddingHorizontal: 6,
+    paddingVertical: 5,
     borderRadius: radius.control,
   },
 });

@@ -5,6 +5,7 @@ import {isDescribed} from '../../../../domain/fleet/inspectionDraft';
 import {MAX_FINDING_NOTE, type DamageMark} from '../../../../domain/fleet/inspections';
 import {
   Button,
+  ButtonRow,
   CameraDenied,
   Chips,
   Photo,
@@ -60,6 +61,7 @@ const DamageSheet = ({mark, pins, cameraDenied, onChange, onRemove, onClose}: Pr
         />
         {(mark.note === '' || kinds.includes(mark.note)) && (
           <Chips
+            wrap
             label={t('damage.kind')}
             options={kinds.map(kind => ({value: kind, label: kind}))}
             value={mark.note}
@@ -87,14 +89,14 @@ const DamageSheet = ({mark, pins, cameraDenied, onChange, onRemove, onClose}: Pr
           onPress={() => setShooting(true)}
         />
       </Stack>
-      <Stack row>
+      <ButtonRow>
         <Button look="quiet" grow={2} label={t('common:remove')} onPress={remove} />
         <Button
           grow={3}
           label={t('common:done')}
           onPress={described ? onClose : () => setTried(true)}
         />
-      </Stack>
+      </ButtonRow>
       {shooting && (
         <PhotoCamera
           title={t('damage.closeUp')}

@@ -1,7 +1,16 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isCriticalFailure, type InspectionFields} from '../../../../domain/fleet/inspections';
-import {Button, Card, IconTile, ProgressBar, Screen, Stack, Text} from '../../../Components';
+import {
+  Button,
+  Card,
+  CardHeading,
+  IconTile,
+  ProgressBar,
+  Screen,
+  Stack,
+  Text,
+} from '../../../Components';
 import {useOutboxItems} from '../../../hooks/outbox/useOutbox';
 import {useOnline} from '../../../hooks/useOnline';
 import {useSpoken} from '../../../hooks/useSpoken';
@@ -61,12 +70,12 @@ const Submitted = ({inspection}: {inspection: InspectionFields & {id: string}}):
           </Text>
         </Stack>
         <Card>
-          <Stack row gap={12}>
-            <IconTile {...DELIVERIES[delivery]} />
-            <Stack grow gap={0} aria-live="polite">
-              <Text variant="strong">{t(`delivery.${delivery}.title`)}</Text>
-              <Text variant="secondary">{t(`delivery.${delivery}.detail`)}</Text>
-            </Stack>
+          <Stack aria-live="polite">
+            <CardHeading
+              {...DELIVERIES[delivery]}
+              title={t(`delivery.${delivery}.title`)}
+              subtitle={t(`delivery.${delivery}.detail`)}
+            />
           </Stack>
           {delivery === 'sending' && (
             <ProgressBar share={files.filter(file => file.sent).length / files.length} />

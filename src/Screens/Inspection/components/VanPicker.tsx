@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Loaded, PickerSheet, Sheet} from '../../../Components';
+import {EmptyState, Loaded, PickerSheet} from '../../../Components';
 import {useInspectionKit} from '../../../hooks/fleet/useInspectionKit';
 
 interface Props {
@@ -12,21 +12,31 @@ interface Props {
 const VanPicker = (props: Props): ReactNode => {
   const {t} = useTranslation(['inspection', 'fleet']);
   const kit = useInspectionKit();
-  if (!kit.data) {
-    return (
-      <Sheet title={t('van.choose')} onClose={props.onClose}>
-        <Loaded source={kit}>{() => null}</Loaded>
-      </Sheet>
-    );
-  }
-  const options = kit.data.vans.map(({id, label, plate, status}) => ({
+  const options = (kit.data?.vans ?? []).map(({id, label, plate, status}) => ({
     value: id,
     label,
     detail: [plate, status !== 'active' && t(`fleet:statuses.${status}`)]
       .filter(Boolean)
       .join(' · '),
   }));
-  return <PickerSheet {...props} label={t('van.choose')} options={options} />;
+  return (
+    <PickerSheet
+      {...props}
+      label={t('van.choose')}
+      options={options}
+      empty={
+        <Loaded source={kit}>
+          {() => (
+            <EmptyState
+              icon="bus-outline"
+              title={t('fleet:list.empty')}
+              message={t('van.noneListed')}
+            />
+          )}
+        </Loaded>
+      }
+    />
+  );
 };
 
 export default VanPicker;

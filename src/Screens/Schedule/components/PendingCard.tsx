@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MAX_TIME_OFF_TEXT} from '../../../../domain/schedule/timeOff';
-import {Button, Divider, IconTile, Stack, Text, TextField} from '../../../Components';
+import {Button, ButtonRow, Divider, IconTile, Stack, Text, TextField} from '../../../Components';
 import type {NamedRequest} from '../../../hooks/schedule/useApprovals';
 import {useDecisions} from '../../../hooks/schedule/useDecisions';
 import {useImpact} from '../../../hooks/schedule/useImpact';
@@ -39,7 +39,7 @@ const PendingCard = ({request, others, note, onNote}: Props): ReactNode => {
             maxLength={MAX_TIME_OFF_TEXT}
             onChangeText={onNote}
           />
-          <Stack row gap={10}>
+          <ButtonRow>
             <Button
               look="quiet"
               grow={2}
@@ -56,7 +56,7 @@ const PendingCard = ({request, others, note, onNote}: Props): ReactNode => {
               disabled={deny.busy}
               onPress={() => approve.run(note)}
             />
-          </Stack>
+          </ButtonRow>
         </>
       ) : (
         <Text variant="caption">{t('approvals.notYours')}</Text>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {daysIn} from '../../../../domain/schedule/timeOff';
-import {Avatar, Card, Pill, Stack, Text} from '../../../Components';
+import {Card, CardHeading, Pill, Stack, Text} from '../../../Components';
 import {REQUEST_TONES} from '../../../hooks/schedule/tones';
 import type {NamedRequest} from '../../../hooks/schedule/useApprovals';
 import {useSpanFormat} from '../../../hooks/schedule/useSpanFormat';
@@ -17,13 +17,12 @@ const RequestCard = ({request, children}: Props): ReactNode => {
   const days = useSpanFormat().days(request);
   return (
     <Card label={`${request.name}, ${days}`}>
-      <Stack row gap={10}>
-        <Avatar name={request.name} size={36} />
-        <Text variant="strong" grow>
-          {request.name}
-        </Text>
-        <Pill tone={REQUEST_TONES[request.status]} label={t('days', {count: daysIn(request)})} />
-      </Stack>
+      <CardHeading
+        title={request.name}
+        aside={
+          <Pill tone={REQUEST_TONES[request.status]} label={t('days', {count: daysIn(request)})} />
+        }
+      />
       <Stack gap={2}>
         <Text variant="header">{days}</Text>
         {request.reason ? <Text color="secondary">{request.reason}</Text> : null}

@@ -7,7 +7,7 @@ import {
   usualOn,
   type Stated,
 } from '../../../../domain/schedule/availability';
-import {Button, Card, IconTile, Stack, Text} from '../../../Components';
+import {Button, Card, CardHeading, Text} from '../../../Components';
 import {useFeedback} from '../../../context/FeedbackContext';
 import {useFormat} from '../../../hooks/useFormat';
 
@@ -44,13 +44,11 @@ const UsualWeek = ({stated, weekStart, onChange}: Props): ReactNode => {
 
   return (
     <Card label={t('availability.usual')}>
-      <Stack row gap={12}>
-        <IconTile icon="repeat-outline" />
-        <Stack grow gap={1}>
-          <Text variant="strong">{t('availability.usual')}</Text>
-          <Text variant="secondary">{pattern.join('\n') || t('availability.everyDay')}</Text>
-        </Stack>
-      </Stack>
+      <CardHeading
+        icon="repeat-outline"
+        title={t('availability.usual')}
+        subtitle={pattern.join('\n') || t('availability.everyDay')}
+      />
       <Button
         look="accent"
         compact

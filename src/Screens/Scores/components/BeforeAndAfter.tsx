@@ -31,7 +31,8 @@ const BeforeAndAfter = ({metric}: {metric: NonNullable<CoachingNote['metric']>})
               accessible
               role="group"
               aria-label={`${heading}: ${text}`}>
-              <Text variant="caption">{reading ? `${heading} · ${reading.week}` : heading}</Text>
+              <Text variant="caption">{heading}</Text>
+              {reading && <Text variant="caption">{reading.week}</Text>}
               <Text variant={reading ? 'section' : 'secondary'}>{text}</Text>
             </Stack>
           );

@@ -4,6 +4,7 @@ import {resultIn, targetText, type Goal} from '../../../../domain/scores/metrics
 import {Group, Pill, Row, Sheet, Stack, Text} from '../../../Components';
 import type {DriverWeek} from '../../../hooks/scores/useDriverScores';
 import {useScoreWording} from '../../../hooks/scores/useScoreWording';
+import {useFormat} from '../../../hooks/useFormat';
 import TierPill from './TierPill';
 import TrendChart from './TrendChart';
 
@@ -16,6 +17,7 @@ interface Props {
 const MetricSheet = ({goal, weeks, onClose}: Props): ReactNode => {
   const {t} = useTranslation('scores');
   const words = useScoreWording();
+  const format = useFormat();
   const target = targetText(goal);
   return (
     <Sheet title={goal.label} onClose={onClose}>
@@ -30,12 +32,13 @@ const MetricSheet = ({goal, weeks, onClose}: Props): ReactNode => {
       )}
       <TrendChart weeks={weeks} readingOf={row => resultIn(row, goal.key)} />
       <Group>
-        {weeks.map(({id, week, row}) => {
+        {weeks.map(({id, week, weekStart, row}) => {
           const result = resultIn(row, goal.key);
           return (
             <Row
               key={id}
               title={week}
+              subtitle={format.day(weekStart, 'date')}
               trailing={
                 <>
                   {result?.tier && <TierPill tier={result.tier} />}

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CoachingNeed} from '../../../../domain/scores/coaching';
-import {Avatar, Button, Card, Stack, Text} from '../../../Components';
+import {Button, Card, CardHeading, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {gradeTone} from '../../../hooks/scores/tones';
 import {useScoreWording} from '../../../hooks/scores/useScoreWording';
@@ -15,13 +15,7 @@ const NeedCard = ({need, week}: {need: CoachingNeed; week: string}): ReactNode =
   const {displayName: name, standing} = need.place;
   return (
     <Card label={name}>
-      <Stack row gap={10}>
-        <Avatar name={name} size={36} />
-        <Text variant="strong" grow>
-          {name}
-        </Text>
-        <TierPill tier={standing} />
-      </Stack>
+      <CardHeading title={name} aside={<TierPill tier={standing} />} />
       {need.misses.map(({goal, result, grade}) => (
         <Stack key={goal.key} row>
           <Text variant="secondary" grow>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CoachingNote} from '../../../../domain/scores/records';
-import {Avatar, Button, Card, Pill, Stack, Text} from '../../../Components';
+import {Button, Card, CardHeading, Pill, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
 import {useFeedback} from '../../../context/FeedbackContext';
 import {useReceipts} from '../../../hooks/outbox/useReceipts';
@@ -30,13 +30,7 @@ const NoteCard = ({note}: {note: CoachingNote}): ReactNode => {
       label={note.topic}
       tint={waitsForMe ? 'accent' : undefined}
       outline={waitsForMe ? 'accent' : undefined}>
-      <Stack row gap={10}>
-        <Avatar name={name} size={36} />
-        <Stack grow gap={0}>
-          <Text variant="strong">{name}</Text>
-          <Text variant="caption">{isMine ? sent : `${sent} · ${note.authorName}`}</Text>
-        </Stack>
-      </Stack>
+      <CardHeading title={name} subtitle={isMine ? sent : `${sent} · ${note.authorName}`} />
       <Stack gap={2}>
         <Text variant="section">{note.topic}</Text>
         <Text>{note.body}</Text>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {gradeOf, resultIn, type Goal} from '../../../../domain/scores/metrics';
 import type {Place} from '../../../../domain/scores/standing';
-import {Card, Icon, Pill, Stack, Text} from '../../../Components';
+import {Card, Chevron, Pill, Stack, Text} from '../../../Components';
 import {radius} from '../../../constant/measures';
 import {useCompany} from '../../../context/CompanyContext';
 import {gradeTone} from '../../../hooks/scores/tones';
@@ -51,7 +51,7 @@ const PlaceRow = ({place, metric, weekStart}: Props): ReactNode => {
       <Text variant="section" color={grade && gradeTone(grade)} style={styles.value}>
         {metric ? words.reading(result) : place.overall.text}
       </Text>
-      <Icon name="chevron-forward" size={16} color="secondary" />
+      <Chevron />
     </Card>
   );
 };

@@ -22,13 +22,12 @@ const StandingControls = ({view, metrics}: {view: StandingView; metrics: Metric[
         value={view.search}
         onChange={search => view.change({search})}
       />
-      <Stack row justify="space-between" style={styles.sorting}>
+      <Stack row wrap gap={0} justify="space-between" style={styles.sorting}>
         <Button
           look="link"
           icon="filter"
           label={t('team.sortedBy', {metric: sortedBy})}
           onPress={() => setChoosing(true)}
-          style={styles.shrinking}
         />
         <Button
           look="link"
@@ -53,6 +52,6 @@ const StandingControls = ({view, metrics}: {view: StandingView; metrics: Metric[
   );
 };
 
-const styles = StyleSheet.create({sorting: {marginVertical: -6}, shrinking: {flexShrink: 1}});
+const styles = StyleSheet.create({sorting: {marginVertical: -6}});
 
 export default StandingControls;
