@@ -57,7 +57,7 @@ const phoneSchema = companyRecord.extend({
   hidden: z.boolean(),
 });
 export type Phone = z.infer<typeof phoneSchema>;
-export const phones = defineCollection({name: 'phones', schema: phoneSchema});
+export const phones = defineCollection({name: 'phones', pulseBy: 'orgId', schema: phoneSchema});
 
 const permissionSchema = companyRecord.extend({
   role: z.enum(ROLES),

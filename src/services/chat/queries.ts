@@ -1,5 +1,5 @@
 import type {Action, Resource} from '../../../domain/access/permissions';
-import {channels, EVERYONE_WITH, type Channel} from '../../../domain/chat/channels';
+import {channels, directPairOf, EVERYONE_WITH, type Channel} from '../../../domain/chat/channels';
 import {cursors, readersOf, type Cursor} from '../../../domain/chat/cursors';
 import {messages, type Message} from '../../../domain/chat/messages';
 import type {LiveQuery} from '../data/liveQuery';
@@ -37,14 +37,21 @@ export const threadQuery = (channelId: string): TimelineQuery<Message> => ({
 });
 
 /** Enough for a sender's ticks in a channel of any size: one of the two is someone else's. */
-export const furthestReadersQuery = (latestSent: Message): LiveQuery<Cursor> => ({
-  collection: cursors,
-  where: [['channelId', '==', latestSent.channelId]],
-  orderBy: [['readUpTo', 'desc']],
-  limit: 2,
-  savedAs: `furthestReaders/${latestSent.channelId}`,
-  until: {about: latestSent.id, isMet: found => readersOf(latestSent, found).length > 0},
-});
+export function furthestReadersQuery(latestSent: Message): LiveQuery<Cursor> {
+  const {id, orgId, channelId, memberId} = latestSent;
+  const otherOfPair = directPairOf(orgId, channelId).filter(each => each !== memberId);
+  return {
+    collection: cursors,
+    where: [
+      ['channelId', '==', channelId],
+      ...otherOfPair.map(each => ['memberId', '==', each] as const),
+    ],
+    orderBy: [['readUpTo', 'desc']],
+    limit: 2,
+    savedAs: `furthestReaders/${channelId}`,
+    until: {about: id, isMet: found => readersOf(latestSent, found).length > 0},
+  };
+}
 
 export const readersQuery = ({channelId, sentAt}: Message): LiveQuery<Cursor> => ({
   collection: cursors,
