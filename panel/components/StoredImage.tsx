@@ -16,7 +16,7 @@ const StoredImage = ({
   const errorText = useErrorText();
   const {data: uri, error} = useStoredFile(id);
   if (uri)
-    return <Image src={uri} alt={label} h={height} fit="contain" radius="md" bg="var(--paper)" />;
+    return <Image src={uri} alt={label} mah={height} fit="contain" radius="md" bg="var(--paper)" />;
   if (!error) return <Skeleton height={height} />;
   return (
     <Center h={height} bg="var(--inset)" bdrs="md" p="sm">

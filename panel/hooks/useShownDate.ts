@@ -9,7 +9,9 @@ type ShownDate = [date: string, show: (date: string) => void];
 export function useShownDate(parameter: string = 'date'): ShownDate {
   const {today} = useCompany();
   const [params, setParams] = useSearchParams();
-  return [day.catch(today).parse(params.get(parameter)), date => setParams({[parameter]: date})];
+  // At once, so that two quick presses of an arrow move two steps.
+  const show = (date: string): void => setParams({[parameter]: date}, {flushSync: true});
+  return [day.catch(today).parse(params.get(parameter)), show];
 }
 
 export function useShownWeek(): ShownDate {

@@ -57,6 +57,7 @@ main {
 
 .mantine-Input-wrapper[data-variant='default']:not([data-error]) {
   --input-bd: var(--outline);
+  --input-bd-focus: var(--accent);
 }
 :is(.mantine-Radio-radio, .mantine-Checkbox-input):not(:checked, :disabled) {
   border-color: var(--outline);
@@ -64,6 +65,9 @@ main {
 
 .mantine-Input-input {
   text-overflow: ellipsis;
+}
+.mantine-Input-input:focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
 }
 
 .skip-link {
@@ -85,6 +89,7 @@ main {
     --mantine-color-body: var(--paper);
     --mantine-color-text: var(--ink);
     --mantine-color-dimmed: var(--ink);
+    --mantine-color-white: var(--ink);
     background: none;
     color: var(--ink);
   }

@@ -22,7 +22,9 @@ export const createPanelTheme = (closeLabel: string): MantineThemeOverride => {
   const closable = {
     closeButtonProps: {'aria-label': closeLabel, size: 'var(--control-height)', iconSize: 22},
   };
-  const titled = {title: {fontWeight: 700, fontSize: 18}};
+  const titled = {
+    title: {fontWeight: 700, fontSize: 18, lineHeight: 1.25, overflowWrap: 'anywhere'},
+  };
   return createTheme({
     fontFamily: FONT,
     headings: {fontFamily: FONT, fontWeight: '800'},

@@ -18,7 +18,7 @@ const FormPage = ({prompt}: {prompt: FormPrompt}): ReactNode => {
   const {title, message, fields, form, submit, submitLabel, ways} = useSignInForm(prompt, 'panel');
   return (
     <Doorway title={title} summary={message}>
-      <Form form={form} submitLabel={submitLabel} onSubmit={submit}>
+      <Form wide form={form} submitLabel={submitLabel} onSubmit={submit}>
         {/* Tells a password manager whose password this is. */}
         {!fields.includes('email') && (
           <input hidden readOnly autoComplete="username" value={prompt.email} />

@@ -79,7 +79,7 @@ test('a van and a checklist made in the panel reach a driver @fleet', async ({
   await panel.getByRole('combobox', {name: 'Type'}).fill('Cargo Van');
   await panel.answer('Save');
   await expect(
-    panel.getByRole('row', {name: 'Blue 7 ABC 123 1FTBR1C82MKA00001 Cargo Van'}),
+    panel.getByRole('row', {name: 'Blue 7 Cargo Van ABC 123 1FTBR1C82MKA00001'}),
   ).toBeVisible();
 
   await panel.getByRole('link', {name: 'Inspection checklist'}).click();

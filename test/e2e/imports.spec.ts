@@ -75,7 +75,7 @@ test('bad files change nothing, and a match or a deactivation waits to be confir
   const [waves] = await dropFiles(panel, {
     'waves.csv': csvOf(withCell(WAVE_SHEET, 3, 'Packages', 'lots')),
   });
-  await expect(waves.getByRole('row', {name: '3 Packages “lots” is not a number.'})).toBeVisible();
+  await expect(waves.getByRole('row', {name: '“lots” is not a number. 3 Packages'})).toBeVisible();
   const suggestion = waves.getByRole('row', {name: /Inés María Muñoz/});
   await expect(suggestion.getByRole('combobox')).toHaveValue('Inés Muñoz');
   await expect(waves.getByRole('row', {name: /CX1/})).toContainText('Its driver is unmatched.');

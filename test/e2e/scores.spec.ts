@@ -22,7 +22,7 @@ test('a scorecard leads to coaching that is acknowledged and shown to work @scor
     table[2][table[0].indexOf('DSB')] = 'none';
     await dropTables(panel, {'week.csv': table, 'limits.csv': thresholdsTable('2026-W38')});
     await expect(panel.getByRole('region', {name: 'week.csv'})).toContainText(
-      /Sep 13 – Sep 19, 2026.*1 matched.*1 unmatched.*8 metrics.*3DSB“none” is not a number/,
+      /Sep 13 – Sep 19, 2026.*1 matched.*1 unmatched.*8 metrics.*“none” is not a number.*3DSB/,
     );
     await panel.button('Import all 2 files').click();
     await expect(fact(driver, 'Standing: Silver')).toBeVisible();

@@ -9,6 +9,8 @@ export interface FormProps<Values extends FieldValues, Output> {
   submitLabel?: string;
   onSubmit(values: Output): Promise<unknown>;
   onCancel?(): void;
+  /** Gives its button the whole width, as a narrow window does. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -18,10 +20,12 @@ const Form = <Values extends FieldValues, Output>({
   submitLabel,
   onSubmit,
   onCancel,
+  wide,
   children,
 }: FormProps<Values, Output>): ReactNode => {
   const {t} = useTranslation();
   const submit = useAction(() => form.handleSubmit(values => onSubmit(values))(), {inline: true});
+  const flex = wide ? 'auto' : {base: 'auto', xs: 'none'};
   return (
     <form
       noValidate
@@ -34,11 +38,11 @@ const Form = <Values extends FieldValues, Output>({
         {submit.error && <Alert color="danger">{submit.error}</Alert>}
         <Group justify="flex-end" gap="sm">
           {onCancel && (
-            <Button variant="default" onClick={onCancel}>
+            <Button variant="default" flex={flex} onClick={onCancel}>
               {t('cancel')}
             </Button>
           )}
-          <Button type="submit" loading={submit.busy}>
+          <Button type="submit" size={wide ? 'md' : 'sm'} flex={flex} loading={submit.busy}>
             {submitLabel ?? t('save')}
           </Button>
         </Group>

@@ -12,7 +12,7 @@ const FormDialog = <Values extends FieldValues, Output>({
   onClose,
   children,
   ...frame
-}: DialogProps & Omit<FormProps<Values, Output>, 'onCancel'>): ReactNode => {
+}: DialogProps & Omit<FormProps<Values, Output>, 'onCancel' | 'wide'>): ReactNode => {
   const leave = useDiscardGuard(form.formState.isDirty, onClose);
   return (
     <Dialog {...frame} onClose={leave}>

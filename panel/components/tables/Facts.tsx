@@ -6,7 +6,7 @@ const Facts = ({facts}: {facts: {label: string; value: string | null}[]}): React
     <Table.Tbody style={{overflowWrap: 'anywhere', verticalAlign: 'top'}}>
       {facts.map(({label, value}) => (
         <Table.Tr key={label}>
-          <Table.Th scope="row" w="36%" pr="sm" c="dimmed" fw={600}>
+          <Table.Th scope="row" w={{base: '42%', xs: '36%'}} pr="sm" c="dimmed" fw={600}>
             {label}
           </Table.Th>
           <Table.Td>{value || '—'}</Table.Td>

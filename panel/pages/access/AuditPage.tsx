@@ -10,16 +10,7 @@ import {usePagedList} from '../../../src/hooks/data/usePagedList';
 import {useFormat} from '../../../src/hooks/useFormat';
 import {useWording} from '../../../src/hooks/useWording';
 import {resources} from '../../../src/i18n/resources';
-import {
-  DataTable,
-  Empty,
-  Loaded,
-  MemberPicker,
-  Page,
-  Status,
-  TwoLines,
-  type Column,
-} from '../../components';
+import {DataTable, Empty, Loaded, MemberPicker, Page, Status, type Column} from '../../components';
 
 const PAGE_SIZE = 50;
 const AUDITED_AREAS = Object.entries(resources.en)
@@ -44,13 +35,9 @@ const AuditPage = (): ReactNode => {
   const areas = AUDITED_AREAS.map(value => ({value, label: areaName(value)}));
 
   const columns: Column<AuditEntry>[] = [
-    {title: t('log.when'), width: 190, cell: ({updatedAt}) => format.moment(updatedAt)},
-    {
-      title: t('log.actorId'),
-      width: 200,
-      cell: ({actorName}) => <TwoLines main={actorName} />,
-    },
     {title: t('log.what'), cell: ({action, params}) => wording(action, params)},
+    {title: t('log.actorId'), width: 220, cell: ({actorName}) => actorName},
+    {title: t('log.when'), width: 190, cell: ({updatedAt}) => format.moment(updatedAt)},
     {title: t('log.area'), width: 190, cell: ({area}) => <Status tag label={areaName(area)} />},
   ];
   return (

@@ -69,6 +69,7 @@ const TargetsPage = (): ReactNode => {
               cell: ({source: from}) =>
                 from && (
                   <Status
+                    tag
                     tone={from === 'byHand' ? 'accent' : 'neutral'}
                     label={t(`targets.${from}`)}
                   />

@@ -20,7 +20,7 @@ const InviteBanner = ({memberIds}: {memberIds: string[]}): ReactNode => {
   }
   if (count === 0 && !invite.busy) return null;
   return (
-    <Alert role="status" color="accent" py="xs" bd="1px solid var(--divider)">
+    <Alert role="status" color="accent" py="xs">
       <Group justify="space-between">
         <Text size="sm" fw={600}>
           {invite.busy ? invite.progress : t('invite.waiting', {count})}

@@ -93,7 +93,7 @@ const PermissionGrid = ({grid}: {grid: Permission[]}): ReactNode => {
           p="sm"
           pos="sticky"
           bottom={16}
-          style={{zIndex: 2}}>
+          style={{zIndex: 3}}>
           <Group justify="flex-end" gap="sm">
             <Text size="sm" fw={600} flex="1 1 180px" role="status">
               {save.busy

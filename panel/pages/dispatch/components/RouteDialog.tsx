@@ -22,7 +22,7 @@ const RouteDialog = ({date, route, onClose}: Props): ReactNode => {
       onSubmit={() => save().then(onClose)}
       onClose={onClose}>
       {!route && <FormText data-autofocus control={control} name="code" label={t('fields.code')} />}
-      <SimpleGrid cols={2}>
+      <SimpleGrid minColWidth={140}>
         <FormText
           data-autofocus
           control={control}

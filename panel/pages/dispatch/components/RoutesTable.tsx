@@ -124,7 +124,7 @@ const RoutesTable = ({day, rows, view, onEdit}: Props): ReactNode => {
           columns={columns(choices)}
           rows={rows}
           view={view}
-          pageSize={30}
+          pageSize={25}
         />
       )}
     </Loaded>

@@ -1,5 +1,5 @@
 import {Text} from '@mantine/core';
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Seat} from '../../../../domain/dispatch/booking';
 import type {RouteStatus} from '../../../../domain/dispatch/readiness';
@@ -20,20 +20,15 @@ const SeatSelect = ({day, status: {route, driver, van}, seat, choices}: Props): 
   const {t} = useTranslation('dispatch');
   const {can} = useCompany();
   const booking = useBooking(day);
+  // A page holds dozens of these, and only the one in use needs the whole company.
+  const [used, setUsed] = useState(false);
   const value = route[seat];
   const label = (seat === 'memberId' ? driver?.displayName : van?.label) ?? '';
   // Its holder heads the list, as a called-out driver or a grounded van is no longer among the choices.
-  const data = useMemo(
-    () =>
-      value === null
-        ? choices
-        : [
-            {value, label},
-            {value: '', label: t('unassign')},
-            ...choices.filter(choice => choice.value !== value),
-          ],
-    [choices, value, label, t],
-  );
+  const data = useMemo(() => {
+    const others = used ? choices.filter(choice => choice.value !== value) : [];
+    return value === null ? others : [{value, label}, {value: '', label: t('unassign')}, ...others];
+  }, [used, choices, value, label, t]);
   if (!can('writeAll', 'dispatch')) return label || '—';
   return (
     <Picker
@@ -52,6 +47,7 @@ const SeatSelect = ({day, status: {route, driver, van}, seat, choices}: Props): 
           <Text size="xs">{(option as Partial<SeatChoice>).detail}</Text>
         </div>
       )}
+      onFocusCapture={() => setUsed(true)}
       onChange={id => booking.run(route, seat, id || null)}
     />
   );

@@ -17,6 +17,7 @@ import {
   SearchField,
   Status,
   Toolbar,
+  TwoLines,
   type Column,
 } from '../../../components';
 import StatusDialog from './StatusDialog';
@@ -32,10 +33,9 @@ const VanTable = ({vans}: {vans: Vehicle[]}): ReactNode => {
   const close = (): void => setOpen(undefined);
 
   const columns: Column<Vehicle>[] = [
-    {title: t('fields.van'), cell: van => <b>{van.label}</b>},
-    {title: t('fields.plate'), width: 104, cell: van => van.plate || '—'},
-    {title: t('fields.vin'), cell: van => van.vin ?? '—'},
-    {title: t('fields.type'), cell: van => van.type ?? '—'},
+    {title: t('fields.van'), cell: ({label, type}) => <TwoLines main={label} below={type} />},
+    {title: t('fields.plate'), width: 104, cell: ({plate}) => plate},
+    {title: t('fields.vin'), cell: ({vin}) => vin},
     {
       title: t('fields.status'),
       cell: ({status}) => <Status tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />,
@@ -51,7 +51,7 @@ const VanTable = ({vans}: {vans: Vehicle[]}): ReactNode => {
     },
     {
       title: t('fields.lastPreRoute'),
-      cell: ({lastPreRoute}) => (lastPreRoute ? format.day(lastPreRoute.date) : '—'),
+      cell: ({lastPreRoute}) => lastPreRoute && format.day(lastPreRoute.date),
     },
   ];
   const actions: Column<Vehicle> = {

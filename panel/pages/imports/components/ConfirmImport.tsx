@@ -44,12 +44,12 @@ const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNo
 
   return (
     <Stack
-      pos="sticky"
+      pos={{xs: 'sticky'}}
       bottom={0}
       py="sm"
       mb={-12}
       bg="var(--card)"
-      style={{zIndex: 2, borderTop: '1px solid var(--divider)'}}>
+      style={{zIndex: 3, borderTop: '1px solid var(--divider)'}}>
       {action.error && <Alert color="danger">{action.error}</Alert>}
       <Group justify="flex-end">
         <Stack gap={4} flex="1 1 240px">
@@ -72,6 +72,7 @@ const ConfirmImport = ({label, disabled = false, run, children}: Props): ReactNo
           )}
         </Stack>
         <Button
+          w={{base: '100%', xs: 'auto'}}
           disabled={disabled && !action.busy}
           loading={action.busy}
           onClick={() => void action.run()}>

@@ -37,11 +37,14 @@ const DropArea = ({compact, busy, onDrop}: Props): ReactNode => {
           <Text fw={700} size={compact ? 'md' : 'lg'}>
             {t(compact ? 'drop.more' : 'drop.title')}
           </Text>
-          <Text c="dimmed" size="sm">
+          <Text c="dimmed" size="sm" visibleFrom={compact ? 'xs' : undefined}>
             {t('drop.detail', {max: MAX_FILE_MB})}
           </Text>
         </Flex>
-        <Button variant={compact ? 'default' : 'filled'} onClick={() => openPicker.current?.()}>
+        <Button
+          w={{base: '100%', xs: 'auto'}}
+          variant={compact ? 'default' : 'filled'}
+          onClick={() => openPicker.current?.()}>
           {t('drop.choose')}
         </Button>
       </Flex>

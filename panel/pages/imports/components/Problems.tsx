@@ -15,9 +15,9 @@ const Problems = ({problems}: {problems: readonly Problem[]}): ReactNode => {
         pageSize={5}
         rows={problems.map((problem, index) => ({...problem, id: String(index)}))}
         columns={[
-          {title: t('problems.row'), width: 70, cell: ({row}) => row ?? '—'},
-          {title: t('problems.column'), width: 200, cell: ({column}) => column ?? '—'},
           {title: t('problems.problem'), cell: ({key, params}) => wording(key, params)},
+          {title: t('problems.row'), width: 70, cell: ({row}) => row},
+          {title: t('problems.column'), width: 200, cell: ({column}) => column},
         ]}
       />
     </Attention>

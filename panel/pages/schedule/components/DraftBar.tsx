@@ -57,7 +57,7 @@ const DraftBar = ({weekStart, week}: Props): ReactNode => {
         px="md"
         py="xs"
         bg={changes > 0 ? 'var(--accentTint)' : undefined}>
-        <Group gap="sm">
+        <Group gap="sm" justify="flex-end">
           <Text size="sm" flex={1} miw={220} role="status">
             {week && <b>{t('draft.changes', {count: changes})} </b>}
             {t('draft.explanation')}

@@ -1,4 +1,4 @@
-import {Alert, Checkbox, Group, Text} from '@mantine/core';
+import {Alert, Checkbox, Group, SimpleGrid, Text} from '@mantine/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {draftShift} from '../../../../domain/schedule/callables';
@@ -54,7 +54,7 @@ const ShiftDialog = ({title, cell, week, initial, onSaved, onClose}: Props): Rea
         label={t('editor.kind')}
         options={SHIFT_KINDS.map(value => ({value, label: t(`kinds.${value}`)}))}
       />
-      <Group grow align="flex-start">
+      <SimpleGrid minColWidth={140} autoFlow="auto-fit">
         <FormText control={form.control} name="start" type="time" label={t('editor.start')} />
         <FormText
           control={form.control}
@@ -62,7 +62,7 @@ const ShiftDialog = ({title, cell, week, initial, onSaved, onClose}: Props): Rea
           type="time"
           label={t(end !== '' && end < start ? 'editor.endNextDay' : 'editor.end')}
         />
-      </Group>
+      </SimpleGrid>
       <FormValue control={form.control} name="dates">
         {field => (
           <Checkbox.Group {...field} label={t('editor.days')}>

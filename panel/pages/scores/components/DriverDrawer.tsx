@@ -6,7 +6,7 @@ import type {Place} from '../../../../domain/scores/standing';
 import {useCompany} from '../../../../src/context/CompanyContext';
 import {useDriverScores, type DriverWeek} from '../../../../src/hooks/scores/useDriverScores';
 import {useScoreWording} from '../../../../src/hooks/scores/useScoreWording';
-import {DataTable, Dialog, Loaded, Status} from '../../../components';
+import {DataTable, Dialog, Loaded, Status, TwoLines} from '../../../components';
 import MetricValue from './MetricValue';
 import NoteDialog from './NoteDialog';
 import TierStatus from './TierStatus';
@@ -72,8 +72,13 @@ const DriverDrawer = ({place, weekStart, onClose}: Props): ReactNode => {
               label={t('titles.scorecard')}
               rows={lines}
               columns={[
-                {title: t('metric'), sticky: true, cell: line => line.label},
-                {title: t('target'), cell: line => line.target},
+                {
+                  title: t('metric'),
+                  sticky: true,
+                  cell: ({label, target}) => (
+                    <TwoLines main={label} below={target && `${t('target')} ${target}`} />
+                  ),
+                },
                 ...weeks.map(week => ({
                   title: week.week,
                   numeric: true,

@@ -24,9 +24,16 @@ const NoteDialog = ({
       onSubmit={note => send(note).then(onClose)}
       onClose={onClose}>
       <FormValue control={control} name="memberId">
-        {field => <Picker data-autofocus {...field} label={t('driver')} data={recipients} />}
+        {field => (
+          <Picker
+            data-autofocus={draft.memberId ? undefined : true}
+            {...field}
+            label={t('driver')}
+            data={recipients}
+          />
+        )}
       </FormValue>
-      <FormText control={control} name="topic" label={t('composer.topic')} />
+      <FormText data-autofocus control={control} name="topic" label={t('composer.topic')} />
       <FormText control={control} name="body" label={t('composer.body')} rows={6} />
       {metrics.length > 0 && (
         <FormValue control={control} name="metricKey">

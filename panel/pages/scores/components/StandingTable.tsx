@@ -53,7 +53,7 @@ const StandingTable = ({view, goals, onOpen}: Props): ReactNode => {
           title: t('driver'),
           sticky: true,
           cell: place => (
-            <Group gap={6} miw={{xs: 170}}>
+            <Group gap={6} miw={{xs: 200}}>
               <Anchor component="button" size="sm" fw={600} ta="left" onClick={() => onOpen(place)}>
                 {place.displayName}
               </Anchor>
