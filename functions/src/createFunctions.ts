@@ -37,7 +37,8 @@ function rethrowForRetry(error: unknown): void {
 export function createFunctions(server: Server): Record<string, unknown> {
   const region = REGION;
   const functions: Record<string, unknown> = {
-    [API_FUNCTION]: onCall({region, timeoutSeconds: 540}, request =>
+    // The largest call fits 256 MB, but an instance serves several at once.
+    [API_FUNCTION]: onCall({region, timeoutSeconds: 540, memory: '512MiB'}, request =>
       serveCall(server, request.data, request.auth).catch(rethrowForClient),
     ),
     // Accounts that a company issues come from the Admin SDK, which doesn't pass through here.
