@@ -10,7 +10,7 @@ import {dayAt} from '../../domain/core/time';
 import {files, type FileRef} from '../../domain/files/records';
 import {addPeople, type NewPerson} from '../../functions/src/access/addPeople';
 import {createCompany} from '../../functions/src/access/createCompany';
-import {pinFirstFactor} from '../../functions/src/access/secondFactor';
+import {changeSecurity} from '../../functions/src/access/security';
 import type {Caller} from '../../functions/src/core/authorize';
 import type {Change} from '../../functions/src/core/change';
 import {Reader} from '../../functions/src/core/reader';
@@ -91,7 +91,7 @@ export class LocalCompany {
         },
       }),
     });
-    if (factor) await pinFirstFactor(server, uid, factor.id);
+    if (factor) await changeSecurity(server, uid, held => ({...held, factorId: factor.id}));
     return {
       uid,
       id: memberIdOf(orgId, uid),

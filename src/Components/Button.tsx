@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import type {ColorRole} from '../constant/colors';
-import {CONTROL_HEIGHT, radius} from '../constant/measures';
+import {CONTROL_HEIGHT, radius, shadow} from '../constant/measures';
 import {useColors} from '../hooks/useColors';
 import Icon, {type IconName} from './Icon';
 import Stack from './Stack';
@@ -55,6 +55,7 @@ const Button = ({
       style={[
         styles.button,
         !small && styles.tall,
+        !small && look === 'primary' && styles.raised,
         bare && styles.bare,
         {flexGrow: grow, backgroundColor: fill && colors[fill]},
         border && {borderWidth: 1, borderColor: colors[border]},
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   tall: {minHeight: CONTROL_HEIGHT},
+  raised: {boxShadow: shadow.action},
   bare: {paddingHorizontal: 4},
   label: {flexShrink: 1},
   unseen: {opacity: 0},

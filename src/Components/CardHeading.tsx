@@ -26,7 +26,7 @@ const CardHeading = ({title, subtitle, icon, tone, aside}: Props): ReactNode => 
     ) : (
       <Avatar name={title} size={MARK} />
     )}
-    <Stack row wrap grow justify="space-between" gap={6}>
+    <Stack row wrap grow justify="space-between" gap={4}>
       <Stack gap={1} justify="center" style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

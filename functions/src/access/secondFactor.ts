@@ -25,12 +25,6 @@ function requireFreshProof({factorId}: Security, {token}: Caller, now: number): 
   }
 }
 
-export const pinFirstFactor = (server: Server, uid: string, factorId: string): Promise<void> =>
-  changeSecurity(server, uid, current => {
-    requireUnpinned(current, server.now());
-    return {...current, factorId};
-  });
-
 /** A token outlives its factor's removal by up to an hour, so Auth is asked too. */
 async function enrolledFactorOf({auth}: Server, {uid, token}: Caller): Promise<string> {
   const factor = (await auth.getUser(uid)).multiFactor?.enrolledFactors.find(

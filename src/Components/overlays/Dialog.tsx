@@ -4,6 +4,7 @@ import {Modal, ScrollView, StyleSheet} from 'react-native';
 import {radius} from '../../constant/measures';
 import type {Question} from '../../context/FeedbackContext';
 import {useColors} from '../../hooks/useColors';
+import Appear from '../Appear';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import IconTile from '../IconTile';
@@ -31,7 +32,7 @@ const Dialog = ({
       aria-label={title}
       onRequestClose={() => onAnswer(false)}>
       <ScrollView style={{backgroundColor: colors.scrim}} contentContainerStyle={styles.scrim}>
-        <Stack gap={12} style={[styles.dialog, {backgroundColor: colors.card}]}>
+        <Appear swell={0.12} style={[styles.dialog, {backgroundColor: colors.card}]}>
           <Stack align="center">
             <IconTile
               icon={destructive ? 'warning-outline' : 'help-outline'}
@@ -61,7 +62,7 @@ const Dialog = ({
               onPress={() => onAnswer(true)}
             />
           </ButtonRow>
-        </Stack>
+        </Appear>
       </ScrollView>
     </Modal>
   );
@@ -69,7 +70,7 @@ const Dialog = ({
 
 const styles = StyleSheet.create({
   scrim: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 48},
-  dialog: {width: '86%', maxWidth: 380, padding: 20, borderRadius: radius.card},
+  dialog: {width: '86%', maxWidth: 380, gap: 12, padding: 20, borderRadius: radius.card},
 });
 
 export default Dialog;

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, radius, shadow} from '../../constant/measures';
 import type {ToastTone} from '../../context/FeedbackContext';
 import {useColors} from '../../hooks/useColors';
 import {useSpoken} from '../../hooks/useSpoken';
+import Appear from '../Appear';
 import {TONE_ICONS} from '../Banner';
 import Icon from '../Icon';
 import Stack from '../Stack';
@@ -20,7 +21,7 @@ const Toast = ({message, tone}: ToastProps): ReactNode => {
   const {top} = useSafeAreaInsets();
   useSpoken(message);
   return (
-    <View style={[styles.anchor, {top: top + 10}]}>
+    <Appear drop={24} style={[styles.anchor, {top: top + 10}]}>
       <Stack
         row
         role="status"
@@ -28,7 +29,7 @@ const Toast = ({message, tone}: ToastProps): ReactNode => {
         <Icon name={TONE_ICONS[tone]} color={tone} />
         <Text variant="strong">{message}</Text>
       </Stack>
-    </View>
+    </Appear>
   );
 };
 

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useColors} from '../../hooks/useColors';
 import {useOnline} from '../../hooks/useOnline';
 import {useSpoken} from '../../hooks/useSpoken';
+import Appear from '../Appear';
 import Stack from '../Stack';
 import Text from '../Text';
 import Icon from '../Icon';
@@ -15,19 +16,21 @@ const OfflineBar = (): ReactNode => {
   useSpoken(online ? undefined : t('offline'));
   if (online) return null;
   return (
-    <Stack
-      row
-      justify="center"
-      role="status"
-      style={[styles.bar, {backgroundColor: colors.dangerFill}]}>
-      <Icon name="cloud-offline-outline" size={16} color="onFill" />
-      <Text variant="label" color="onFill" style={styles.whole}>
-        {t('offline')}
-      </Text>
-      <Text variant="caption" color="onFill">
-        {t('offlineDetail')}
-      </Text>
-    </Stack>
+    <Appear drop={12}>
+      <Stack
+        row
+        justify="center"
+        role="status"
+        style={[styles.bar, {backgroundColor: colors.dangerFill}]}>
+        <Icon name="cloud-offline-outline" size={16} color="onFill" />
+        <Text variant="label" color="onFill" style={styles.whole}>
+          {t('offline')}
+        </Text>
+        <Text variant="caption" color="onFill">
+          {t('offlineDetail')}
+        </Text>
+      </Stack>
+    </Appear>
   );
 };
 

@@ -19,6 +19,7 @@ const Reading = ({document}: {document: CompanyDocument}): ReactNode => {
     <Screen
       title={t('detail')}
       scroll={false}
+      muted
       footer={
         <>
           {document.archived ? (
@@ -55,7 +56,7 @@ const DocumentScreen = ({route}: ScreenProps<'Document'>): ReactNode => {
   // A version that arrives in mid-reading starts afresh, so nobody signs what they haven't seen.
   if (source.data) return <Reading key={source.data.version} document={source.data} />;
   return (
-    <Screen title={t('detail')}>
+    <Screen title={t('detail')} muted>
       <Loaded source={source}>{() => null}</Loaded>
     </Screen>
   );

@@ -9,7 +9,7 @@ const EditionScreen = ({route}: ScreenProps<'DocumentEdition'>): ReactNode => {
   const {documentId, version} = route.params;
   const {t} = useTranslation('documents');
   return (
-    <Screen title={t('version', {version})} scroll={false}>
+    <Screen title={t('version', {version})} scroll={false} muted>
       <Loaded source={useEdition(documentId, version)}>
         {edition => edition && <EditionView edition={edition} />}
       </Loaded>

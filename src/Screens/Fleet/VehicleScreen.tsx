@@ -37,6 +37,7 @@ const Van = ({van}: {van: Vehicle}): ReactNode => {
           {van.knownDamage.length > 0 && <KnownDamage van={van} />}
           <Section title={t('history.title')}>
             <Chips<History>
+              wrap
               label={t('history.title')}
               options={kinds.map(value => ({value, label: t(`history.${value}.label`)}))}
               value={kind}

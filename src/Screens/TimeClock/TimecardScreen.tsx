@@ -17,9 +17,11 @@ const TimecardScreen = ({route: {params}}: ScreenProps<'Timecard'>): ReactNode =
       {can('readAll', 'timecards') ? (
         <>
           <WeekHours {...params} />
-          <Text variant="secondary" center>
-            {t('hours.correctInPanel')}
-          </Text>
+          {can('writeAll', 'timecards') && (
+            <Text variant="secondary" center>
+              {t('hours.correctInPanel')}
+            </Text>
+          )}
         </>
       ) : (
         <Denied />

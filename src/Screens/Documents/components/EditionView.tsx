@@ -19,7 +19,7 @@ const EditionView = ({
   const format = useFormat();
   const {title, version, publishedAt, body, fileId} = edition;
   const heading = (
-    <Card tint="accent" style={styles.heading}>
+    <Card tint="accent" outline="accent" style={styles.heading}>
       <Text variant={fileId ? 'section' : 'header'} role="heading" aria-level={2}>
         {title}
       </Text>

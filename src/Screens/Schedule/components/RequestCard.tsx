@@ -17,14 +17,12 @@ const RequestCard = ({request, children}: Props): ReactNode => {
   const days = useSpanFormat().days(request);
   return (
     <Card label={`${request.name}, ${days}`}>
-      <CardHeading
-        title={request.name}
-        aside={
-          <Pill tone={REQUEST_TONES[request.status]} label={t('days', {count: daysIn(request)})} />
-        }
-      />
+      <CardHeading title={request.name} />
       <Stack gap={2}>
-        <Text variant="header">{days}</Text>
+        <Stack row wrap justify="space-between" gap={4}>
+          <Text variant="header">{days}</Text>
+          <Pill tone={REQUEST_TONES[request.status]} label={t('days', {count: daysIn(request)})} />
+        </Stack>
         {request.reason ? <Text color="secondary">{request.reason}</Text> : null}
       </Stack>
       {children}
