@@ -10,7 +10,7 @@ import {useOnline} from '../../src/hooks/useOnline';
 import {NotReady} from '../components';
 import mark from '../mark.svg';
 import {pages} from '../pages';
-import AccountMenu from '../signIn/AccountMenu';
+import AccountMenu from './AccountMenu';
 import SideBar from './SideBar';
 
 const Shell = (): ReactNode => {
@@ -28,7 +28,7 @@ const Shell = (): ReactNode => {
   return (
     <AppShell
       header={{height: 56}}
-      navbar={{width: 232, breakpoint: 'sm', collapsed: {mobile: !menuOpen}}}
+      navbar={{width: 232, breakpoint: 'md', collapsed: {mobile: !menuOpen}}}
       padding={{base: 'md', sm: 'lg'}}>
       <AppShell.Header className="no-print">
         <Button component="a" href="#content" className="skip-link">
@@ -38,7 +38,7 @@ const Shell = (): ReactNode => {
           <Burger
             opened={menuOpen}
             onClick={menu.toggle}
-            hiddenFrom="sm"
+            hiddenFrom="md"
             size="sm"
             w={44}
             h={44}
@@ -48,7 +48,7 @@ const Shell = (): ReactNode => {
             aria-label={t('panel.menu')}
           />
           <img src={mark} alt="" width={30} height={30} />
-          <Text fw={800} size="lg" c="brand" visibleFrom="sm" w={186}>
+          <Text fw={800} size="lg" c="brand" visibleFrom="md" w={186}>
             Vanward
           </Text>
           <Text fw={600} truncate flex={1}>
@@ -58,7 +58,7 @@ const Shell = (): ReactNode => {
         </Group>
       </AppShell.Header>
       <AppShell.Navbar className="no-print">
-        <ScrollArea p="xs" visibleFrom={menuOpen ? undefined : 'sm'}>
+        <ScrollArea p="xs" visibleFrom={menuOpen ? undefined : 'md'}>
           <SideBar onChoose={menu.close} />
         </ScrollArea>
       </AppShell.Navbar>

@@ -30,7 +30,7 @@ const SideBar = ({onChoose}: {onChoose(): void}): ReactNode => {
             leftSection={<Icon size={18} aria-hidden />}
             onClick={onChoose}
             fw={600}
-            py={{base: 10, sm: 4}}
+            py={{base: 10, md: 4}}
             bdrs="md"
           />
         ))}

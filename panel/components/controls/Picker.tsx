@@ -26,7 +26,7 @@ const Picker = (props: SelectProps): ReactNode => {
       clearButtonProps={{'aria-label': t('remove'), 'aria-hidden': false, tabIndex: 0}}
       onFocus={({target}) => target.select()}
       {...props}
-      comboboxProps={{keepMounted: false, ...props.comboboxProps}}
+      comboboxProps={{keepMounted: false, shadow: 'md', ...props.comboboxProps}}
     />
   );
 };

@@ -59,8 +59,10 @@ const AuditPage = (): ReactNode => {
             ...areas.sort((a, b) => compareText(a.label, b.label)),
           ]}
         />
-        <TextInput {...bind('from')} type="date" flex="1 1 160px" />
-        <TextInput {...bind('to')} type="date" flex="1 1 160px" />
+        <Group gap="sm" flex="2 1 332px">
+          <TextInput {...bind('from')} type="date" flex="1 1 160px" />
+          <TextInput {...bind('to')} type="date" flex="1 1 160px" />
+        </Group>
         {filtered && (
           <Button variant="subtle" onClick={() => setFilter({})}>
             {t('log.clear')}

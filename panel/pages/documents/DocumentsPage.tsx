@@ -31,7 +31,7 @@ const Completion = ({document}: {document: CompanyDocument}): ReactNode => {
 
 const DocumentsPage = (): ReactNode => {
   const {t} = useTranslation('documents');
-  const {can} = useCompany();
+  const publishes = useCompany().can('writeAll', 'documents');
   const format = useFormat();
   const [publishing, publish] = useDisclosure();
   const columns: Column<CompanyDocument>[] = [
@@ -67,7 +67,7 @@ const DocumentsPage = (): ReactNode => {
       title={t('titles.list')}
       summary={t('panel.summary')}
       actions={
-        can('writeAll', 'documents') && (
+        publishes && (
           <Button leftSection={<IoAdd aria-hidden />} onClick={publish.open}>
             {t('panel.new')}
           </Button>
@@ -84,7 +84,7 @@ const DocumentsPage = (): ReactNode => {
               <Empty
                 Icon={IoDocumentTextOutline}
                 title={t('empty.title')}
-                message={t('empty.forPublishers')}
+                message={t(publishes ? 'empty.forPublishers' : 'empty.forReaders')}
               />
             }
           />

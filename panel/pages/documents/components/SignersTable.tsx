@@ -6,8 +6,15 @@ import {matchesSearch} from '../../../../domain/core/text';
 import {statusOf, type CompanyDocument, type Edition} from '../../../../domain/documents/records';
 import type {Answer} from '../../../../domain/receipts/rollCall';
 import {useFormat} from '../../../../src/hooks/useFormat';
-import {DataTable, Loaded, SearchField, Status, type Column} from '../../../components';
+import {DataTable, Filters, Loaded, SearchField, Status, type Column} from '../../../components';
 import {useSigners} from '../hooks/useSigners';
+
+const VIEWS = {
+  all: () => true,
+  missing: ({receipt}: Answer) => !receipt,
+  done: ({receipt}: Answer) => Boolean(receipt),
+};
+type View = keyof typeof VIEWS;
 
 const SignersTable = ({
   document,
@@ -19,6 +26,7 @@ const SignersTable = ({
   const {t} = useTranslation(['documents', 'common']);
   const format = useFormat();
   const [search, setSearch] = useState('');
+  const [view, setView] = useState<View>('all');
   const stillAsked = edition.version === document.version && !document.archived;
   const columns: Column<Answer>[] = [
     {title: t('panel.person'), cell: ({displayName}) => displayName},
@@ -57,12 +65,25 @@ const SignersTable = ({
               </Title>
               <SearchField label={t('common:search')} search={search} onSearch={setSearch} />
             </Group>
+            {stillAsked && (
+              <Filters
+                label={t('panel.status')}
+                options={(Object.keys(VIEWS) as View[]).map(value => ({
+                  value,
+                  label: t(`panel.views.${value}`, {total: rows.filter(VIEWS[value]).length}),
+                }))}
+                value={view}
+                onChange={setView}
+              />
+            )}
             {rows.length > 0 && (
               <DataTable
                 label={t('panel.completed')}
                 columns={columns}
-                view={`${edition.version}/${search}`}
-                rows={rows.filter(({displayName}) => matchesSearch(displayName, search))}
+                view={`${edition.version}/${view}/${search}`}
+                rows={rows
+                  .filter(VIEWS[stillAsked ? view : 'all'])
+                  .filter(({displayName}) => matchesSearch(displayName, search))}
               />
             )}
           </Stack>

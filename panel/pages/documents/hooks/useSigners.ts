@@ -10,7 +10,7 @@ import {useMembers} from '../../../../src/hooks/data/useDirectory';
 import {useList} from '../../../../src/hooks/data/useList';
 import {combine, type Loadable} from '../../../../src/lib/loadable';
 
-export interface Signers extends RollCall {
+interface Signers extends RollCall {
   /** Those who signed but aren't asked now, such as people who have left. */
   others: Answer[];
 }

@@ -5,7 +5,7 @@ import type {ImportOutcome} from '../importReview';
 export type StartImport = () => Promise<boolean>;
 
 /** What ties a file's import button to the page. */
-export interface FileControls {
+interface FileControls {
   /** Lets "Import all" start this file, until null is offered. */
   offer(start: StartImport | null): void;
   finish(outcome: ImportOutcome): void;

@@ -29,7 +29,7 @@ const RouteDateField = ({details, typed, date, onChange}: Props): ReactNode => {
           value={typed}
           error={!date}
           onChange={event => onChange(event.currentTarget.value)}
-          w={180}
+          w={{base: '100%', xs: 180}}
         />
         {Object.entries(shortcuts).map(([day, label]) => (
           <Button
