@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-export interface Look {
+interface Look {
   name: string;
   colorScheme: 'light' | 'dark';
   width: number;
@@ -11,7 +11,7 @@ export interface Look {
 }
 
 /** Between them, the two languages see each theme at each width. */
-export const LOOKS: Record<'en' | 'es', Look[]> = {
+export const PHONE_LOOKS: Record<'en' | 'es', Look[]> = {
   en: [
     {name: 'dark', colorScheme: 'dark', width: 320, height: 640},
     {name: 'light', colorScheme: 'light', width: 430, height: 932},
@@ -22,6 +22,13 @@ export const LOOKS: Record<'en' | 'es', Look[]> = {
     {name: 'large', colorScheme: 'light', width: 360, height: 780, whole: true, largeText: true},
   ],
 };
+
+/** The last leaves the panel at a desk's width, where the next stop begins. */
+export const PANEL_LOOKS: Look[] = [
+  {name: 'narrow', colorScheme: 'light', width: 320, height: 932},
+  {name: 'dark', colorScheme: 'dark', width: 1360, height: 860},
+  {name: 'light', colorScheme: 'light', width: 1360, height: 860},
+];
 
 const TALLEST = 1500;
 
@@ -50,7 +57,8 @@ function heightOutOfView() {
   return Math.max(0, ...scrollers.map(view => view.scrollHeight - view.clientHeight));
 }
 
-export async function fitPhone(page: Page, {width, height, whole, largeText}: Look) {
+export async function wear(page: Page, {colorScheme, width, height, whole, largeText}: Look) {
+  await page.emulateMedia({colorScheme});
   await page.setViewportSize({width, height});
   if (largeText) await page.evaluate(enlargeText);
   if (!whole) return;

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {LANGUAGES, type Language} from '../../src/i18n/resources';
-import {fitPhone, LOOKS} from './looks';
+import {PANEL_LOOKS, PHONE_LOOKS, wear} from './looks';
 import type {Stop} from './stop';
 import {stopsByArea} from './stops';
 import {emptyStopsByRole} from './stops/empty';
@@ -9,10 +9,8 @@ import {test, walk} from './walk';
 const programOf = (stop: Stop) => (stop.path ? 'panel' : 'phone');
 
 const shootInto = (folder: string, locale: Language) => async (page: Page, stop: Stop) => {
-  for (const look of LOOKS[locale]) {
-    if (stop.path && look.largeText) continue;
-    await page.emulateMedia({colorScheme: look.colorScheme});
-    if (!stop.path) await fitPhone(page, look);
+  for (const look of stop.path ? PANEL_LOOKS : PHONE_LOOKS[locale]) {
+    await wear(page, look);
     // Lists and sheets measure themselves again after a resize.
     await page.waitForTimeout(400);
     await page.screenshot({

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner, Button, Skeleton, Stack, Text} from '../../../Components';
 import {radius} from '../../../constant/measures';
 import {useServices} from '../../../context/ServicesContext';
@@ -9,10 +9,14 @@ import {useColors} from '../../../hooks/useColors';
 import BadgeCard from './BadgeCard';
 import CopyButton from './CopyButton';
 
+const CODE_WIDTH = 120;
+
 const SaveCodesStep = ({issue}: {issue(): Promise<string[]>}): ReactNode => {
   const {t} = useTranslation(['access', 'common']);
   const {session} = useServices();
   const {accentTint} = useColors();
+  // Large text gets one column, so that no code is broken.
+  const flexBasis = CODE_WIDTH * useWindowDimensions().fontScale;
   const {value: codes, failure} = useSecret(issue);
   const close = (): void => session.prompt.set(null);
   return (
@@ -28,7 +32,10 @@ const SaveCodesStep = ({issue}: {issue(): Promise<string[]>}): ReactNode => {
         <>
           <Stack row wrap role="list" aria-label={t('codes.list')}>
             {codes.map(code => (
-              <View key={code} role="listitem" style={[styles.box, {backgroundColor: accentTint}]}>
+              <View
+                key={code}
+                role="listitem"
+                style={[styles.box, {flexBasis, backgroundColor: accentTint}]}>
                 <Text variant="label" center selectable style={styles.spaced}>
                   {code}
                 </Text>
@@ -48,7 +55,7 @@ const styles = StyleSheet.create({
   box: {
     flexGrow: 1,
     minWidth: '46%',
-    paddingHorizontal: 2,
+
     paddingVertical: 10,
     borderRadius: radius.tag,
   },

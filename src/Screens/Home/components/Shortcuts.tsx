@@ -14,7 +14,12 @@ const Shortcuts = (): ReactNode => {
       {shortcuts.map(({screen, label, icon, tone}) => (
         <Touch key={screen} onPress={() => navigate.to(screen)} style={styles.shortcut}>
           <IconTile icon={icon} tone={tone} size={46} square />
-          <Text variant="micro" center numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="micro"
+            center
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}>
             {wording(label)}
           </Text>
         </Touch>
