@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
+import {memo, useMemo, type ComponentType, type ReactElement, type ReactNode} from 'react';
 import {CrashGuard} from '../Components';
 import Deferred from '../Components/layout/Deferred';
 import {useCompany} from '../context/CompanyContext';
@@ -74,4 +74,4 @@ const CompanyNavigator = (): ReactNode => {
   );
 };
 
-export default CompanyNavigator;
+export default memo(CompanyNavigator);

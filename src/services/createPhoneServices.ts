@@ -15,7 +15,9 @@ export interface PhoneServices extends Services {
 export function createPhoneServices(
   platform: Platform & {files: FileStore; uptime(): number},
 ): PhoneServices {
-  const services = createServices(platform);
+  const services = createServices(platform, (): boolean =>
+    outbox.items.get().some(item => !item.recordSent),
+  );
   const {session, connection, firebase, media, report} = services;
   const localFiles = new LocalFiles(platform.files);
   const outbox = new Outbox(platform.storage, localFiles, report, platform.uptime);

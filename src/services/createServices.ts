@@ -12,6 +12,8 @@ import {Connection} from './firebase/connection';
 
 /** Housekeeping waits until the first screens have had the disk. */
 const TIDY_AFTER = 20_000;
+/** When signal returns, unsent work has a thin link to itself before the listeners start again. */
+const SENDING_HEAD_START = 600;
 
 /** What both the phone and the panel's browser provide. */
 export interface Platform {
@@ -35,13 +37,10 @@ export interface Services {
   start(): () => void;
 }
 
-export function createServices({
-  backend,
-  storage,
-  network,
-  crashes,
-  createMediaStore,
-}: Platform): Services {
+export function createServices(
+  {backend, storage, network, crashes, createMediaStore}: Platform,
+  hasUnsent: () => boolean = () => false,
+): Services {
   const report = (error: unknown): void => crashes.report(error);
   const firebase = new FirebaseClient(backend);
   const session = new Session(firebase.auth, storage, report);
@@ -61,9 +60,14 @@ export function createServices({
     data.listenAs(liveUid(state));
   }
 
+  let restarting: ReturnType<typeof setTimeout> | undefined;
   function followConnection(worthTrying: boolean): void {
     if (!worthTrying) return;
-    firebase.restartStreams().catch(report);
+    clearTimeout(restarting);
+    restarting = setTimeout(
+      () => firebase.restartStreams().catch(report),
+      hasUnsent() ? SENDING_HEAD_START : 0,
+    );
     data.catchUp();
   }
 
@@ -89,6 +93,7 @@ export function createServices({
       ];
       return () => {
         clearTimeout(tidy);
+        clearTimeout(restarting);
         for (const stop of stops) stop();
         data.release(() => true);
       };

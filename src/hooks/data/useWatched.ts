@@ -1,5 +1,5 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, useMemo} from 'react';
+import {useEffect, useEffectEvent, useMemo, useSyncExternalStore} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import type {Loadable} from '../../lib/loadable';
 import type {Entry} from '../../services/data/liveData';
@@ -10,7 +10,6 @@ import {
   type Scope,
   type StoredRecord,
 } from '../../services/data/liveQuery';
-import {useObserved} from '../useObserved';
 import {useOnline} from '../useOnline';
 
 const NOTHING: never[] = [];
@@ -21,8 +20,11 @@ export function useWatched<T extends StoredRecord>(
   query: LiveQuery<T> | null,
 ): Loadable<T[]> {
   const {data, connection, session} = useServices();
-  const state = useObserved(session.state);
-  const reachable = useOnline() && !(state.phase === 'signedIn' && state.standing === 'expired');
+  const expired = useSyncExternalStore(session.state.subscribe, () => {
+    const state = session.state.get();
+    return state.phase === 'signedIn' && state.standing === 'expired';
+  });
+  const reachable = useOnline() && !expired;
   const key = query && cacheKeyOf(scope, query);
   const described = query && describeQuery(query);
 

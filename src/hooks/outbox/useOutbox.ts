@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
 import {shallowEqual} from 'react-redux';
 import type {Collection} from '../../../domain/core/collection';
@@ -33,7 +34,12 @@ export function useOutboxItems(collection?: string): Item[] {
       return selected;
     };
   }, [items, uid, orgId, collection]);
-  return useSyncExternalStore(items.subscribe, select);
+  // Screens hear of an item a tick after the sender, so that drawing it doesn't hold up its request.
+  const subscribe = useCallback(
+    (redraw: () => void) => items.subscribe(notifyManager.batchCalls(redraw)),
+    [items],
+  );
+  return useSyncExternalStore(subscribe, select);
 }
 
 export function usePending<T extends OwnedRecord>(
