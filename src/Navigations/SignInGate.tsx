@@ -1,4 +1,4 @@
-import {useCallback, useEffect, type ReactNode} from 'react';
+import {lazy, useCallback, useEffect, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {CompanyContext} from '../context/CompanyContext';
@@ -16,7 +16,9 @@ import LaunchScreen from '../Screens/Auth/LaunchScreen';
 import OrgPickerScreen from '../Screens/Auth/OrgPickerScreen';
 import PromptScreen from '../Screens/Auth/PromptScreen';
 import type {SignedIn} from '../services/account/session';
-import CompanyNavigator from './CompanyNavigator';
+
+// Auth's first request leaves before the code of every screen has to be run.
+const CompanyNavigator = lazy(() => import('./CompanyNavigator'));
 
 interface Props {
   user: SignedIn;

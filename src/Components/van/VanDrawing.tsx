@@ -60,4 +60,4 @@ const styles = StyleSheet.create({
   frame: {aspectRatio: VAN_WIDTH / VAN_HEIGHT, pointerEvents: 'none'},
 });
 
-export default VanDrawing;
+export default memo(VanDrawing);

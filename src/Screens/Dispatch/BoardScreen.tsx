@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, Loaded, Screen} from '../../Components';
 import {useCompany} from '../../context/CompanyContext';
@@ -33,7 +33,9 @@ const BoardScreen = ({route: {params}}: ScreenProps<'DispatchBoard'>): ReactNode
         </>
       }>
       <DayStepper date={date} onChange={setDate} />
-      <Loaded source={useDay(date)}>{day => <BoardList key={date} day={day} />}</Loaded>
+      <Loaded source={useDay(useDeferredValue(date))}>
+        {day => <BoardList key={day.date} day={day} />}
+      </Loaded>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {weekStartOf} from '../../../domain/core/time';
 import {Button, Denied, Screen, Segmented} from '../../Components';
@@ -23,6 +23,9 @@ const ScheduleScreen = ({route: {params}}: ScreenProps<'Schedule'>): ReactNode =
   const views = VIEWS.filter(({resource}) => can('readOwn', resource)).map(({value}) => value);
   const view = views.find(each => each === params?.view) ?? views[0];
   const weekStart = weekStartOf(params?.week ?? today, org.weekStart);
+  // The controls answer a tap first, and the week below them follows.
+  const shownView = useDeferredValue(view);
+  const shownWeek = useDeferredValue(weekStart);
 
   return (
     <Screen
@@ -54,9 +57,9 @@ const ScheduleScreen = ({route: {params}}: ScreenProps<'Schedule'>): ReactNode =
       {(view === 'shifts' || view === 'availability') && (
         <WeekSwitcher value={weekStart} onChange={week => navigate.to('Schedule', {view, week})} />
       )}
-      {view === 'shifts' && <ShiftsWeek key={weekStart} weekStart={weekStart} />}
-      {view === 'availability' && <AvailabilityWeek weekStart={weekStart} />}
-      {view === 'timeOff' && <MyRequests />}
+      {shownView === 'shifts' && <ShiftsWeek key={shownWeek} weekStart={shownWeek} />}
+      {shownView === 'availability' && <AvailabilityWeek weekStart={shownWeek} />}
+      {shownView === 'timeOff' && <MyRequests />}
       {!view && <Denied />}
     </Screen>
   );

@@ -107,8 +107,11 @@ export const access: Stop[] = [
     name: 'person',
     as: 'owner',
     path: '/people',
-    go: ({page, t, sample}) =>
-      page.button(t('company:people.edit', {name: sample.drivers[1].name})).click(),
+    async go({page, t, sample}) {
+      const {name} = sample.drivers[1];
+      await page.getByRole('searchbox').fill(name);
+      await page.button(t('company:people.edit', {name})).click();
+    },
   },
   {name: 'company', as: 'owner', path: '/company'},
   {name: 'permissions', as: 'owner', path: '/permissions'},

@@ -70,6 +70,7 @@ export const documents: Stop[] = [
     async go(visit) {
       const {page, t} = visit;
       await openInPanel(visit);
+      await page.getByRole('searchbox').fill(visit.sample.drivers[1].name);
       await page
         .getByRole('link', {name: t('documents:panel.record'), exact: true})
         .first()

@@ -67,7 +67,10 @@ export const scores: Stop[] = [
     name: 'driver-scorecard',
     as: 'owner',
     path: '/standing',
-    go: ({page, sample}) => page.button(sample.driver.name).click(),
+    async go({page, sample}) {
+      await page.getByRole('searchbox').fill(sample.driver.name);
+      await page.button(sample.driver.name).click();
+    },
   },
   {name: 'targets', as: 'owner', path: '/standing/targets'},
   {

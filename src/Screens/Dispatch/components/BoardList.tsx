@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import {memo, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -59,12 +59,7 @@ const BoardList = ({day}: {day: Day}): ReactNode => {
       case 'route':
         return <RouteCard day={day} status={row.status} />;
       case 'callOut':
-        return (
-          <CallOutCard
-            callOut={row.callOut}
-            onCover={() => setCoveringId(row.callOut.shift.memberId)}
-          />
-        );
+        return <CallOutCard callOut={row.callOut} onCover={setCoveringId} />;
       case 'shift':
         return <ShiftRow name={day.nameOf(row.shift.memberId)} shift={row.shift} />;
     }
@@ -141,4 +136,4 @@ const styles = StyleSheet.create({
   filters: {marginLeft: -GUTTER, paddingLeft: GUTTER, overflow: 'hidden'},
 });
 
-export default BoardList;
+export default memo(BoardList);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {readyCount} from '../../../../domain/dispatch/board';
 import {needsDriver} from '../../../../domain/dispatch/readiness';
@@ -75,4 +75,4 @@ const BoardSummary = ({day: {date, statuses, shifts}}: {day: Day}): ReactNode =>
   );
 };
 
-export default BoardSummary;
+export default memo(BoardSummary);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {codesOf} from '../../../../domain/dispatch/booking';
 import {Button, ButtonRow, Card, CardHeading, Pill, Stack, Text} from '../../../Components';
@@ -7,7 +7,13 @@ import type {DayCallOut} from '../hooks/useCallOuts';
 import {useCanChange} from '../hooks/useCanChange';
 import UndoButton from './UndoButton';
 
-const CallOutCard = ({callOut, onCover}: {callOut: DayCallOut; onCover(): void}): ReactNode => {
+const CallOutCard = ({
+  callOut,
+  onCover,
+}: {
+  callOut: DayCallOut;
+  onCover(memberId: string): void;
+}): ReactNode => {
   const {t} = useTranslation('dispatch');
   const format = useFormat();
   const {name, coverName, shift, routes, details} = callOut;
@@ -50,11 +56,18 @@ const CallOutCard = ({callOut, onCover}: {callOut: DayCallOut; onCover(): void})
                 : t('callOut.undoCovered', {name, cover: coverName})
             }
           />
-          {open && <Button compact grow={2} label={t('callOut.findCover')} onPress={onCover} />}
+          {open && (
+            <Button
+              compact
+              grow={2}
+              label={t('callOut.findCover')}
+              onPress={() => onCover(shift.memberId)}
+            />
+          )}
         </ButtonRow>
       )}
     </Card>
   );
 };
 
-export default CallOutCard;
+export default memo(CallOutCard);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RouteStatus} from '../../../../domain/dispatch/readiness';
 import {Card, Divider, Icon, Pill, Stack, Text, Touch, type IconName} from '../../../Components';
@@ -66,4 +66,4 @@ const RouteCard = ({day, status}: {day: Day; status: RouteStatus}): ReactNode =>
   );
 };
 
-export default RouteCard;
+export default memo(RouteCard);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {instantOf, MINUTE} from '../../../../domain/core/time';
 import {readyCount, type Wave} from '../../../../domain/dispatch/board';
@@ -45,4 +45,4 @@ const WaveHeading = ({date, wave}: {date: string; wave: Wave}): ReactNode => {
   );
 };
 
-export default WaveHeading;
+export default memo(WaveHeading);

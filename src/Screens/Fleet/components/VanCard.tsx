@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasCriticalDefect, type Vehicle} from '../../../../domain/fleet/vehicles';
 import {Card, Pill, Stack, STATUS_TONES, Text, VanDrawing} from '../../../Components';
@@ -48,4 +48,4 @@ const VanCard = ({van}: {van: Vehicle}): ReactNode => {
   );
 };
 
-export default VanCard;
+export default memo(VanCard);

@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import type {DraftItem} from '../../../../domain/fleet/inspectionDraft';
 import {isCriticalFailure, MAX_FINDING_NOTE} from '../../../../domain/fleet/inspections';
 import {Icon, Stack, Text, TextField, Touch} from '../../../Components';
@@ -88,4 +89,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export default ChecklistRow;
+// `onChange` edits the latest draft by the item's key, so an older one serves as well as a new one.
+export default memo(ChecklistRow, (before, now) =>
+  shallowEqual({...before, onChange: now.onChange}, now),
+);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {daysFrom} from '../../../../domain/core/time';
 import {availabilityOn, stateDate} from '../../../../domain/schedule/availability';
@@ -46,4 +46,4 @@ const AvailabilityWeek = ({weekStart}: {weekStart: string}): ReactNode => {
   );
 };
 
-export default AvailabilityWeek;
+export default memo(AvailabilityWeek);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Loaded, Stack, Text} from '../../../Components';
 import {useCompany} from '../../../context/CompanyContext';
@@ -45,4 +45,4 @@ const MyRequests = (): ReactNode => {
   );
 };
 
-export default MyRequests;
+export default memo(MyRequests);

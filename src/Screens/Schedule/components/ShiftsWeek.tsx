@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isWorking, shiftMinutes} from '../../../../domain/schedule/shifts';
 import {Banner, Button, EmptyState, Loaded, Stack, Text} from '../../../Components';
@@ -70,4 +70,4 @@ const ShiftsWeek = ({weekStart}: {weekStart: string}): ReactNode => {
   );
 };
 
-export default ShiftsWeek;
+export default memo(ShiftsWeek);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CoachingNeed} from '../../../../domain/scores/coaching';
 import {Button, Card, CardHeading, Stack, Text} from '../../../Components';
@@ -40,4 +40,4 @@ const NeedCard = ({need, week}: {need: CoachingNeed; week: string}): ReactNode =
   );
 };
 
-export default NeedCard;
+export default memo(NeedCard);

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {gradeOf, resultIn, type Goal} from '../../../../domain/scores/metrics';
@@ -62,4 +62,4 @@ const styles = StyleSheet.create({
   value: {maxWidth: '35%'},
 });
 
-export default PlaceRow;
+export default memo(PlaceRow);

@@ -1,11 +1,9 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {resultIn} from '../../../../domain/scores/metrics';
-import {Chips, EmptyState, Group, Loaded, Section} from '../../../Components';
+import {Chips, EmptyState, Loaded} from '../../../Components';
 import {useChosenWeek} from '../../../hooks/scores/useChosenWeek';
 import {useDriverScores} from '../../../hooks/scores/useDriverScores';
-import MetricRow from './MetricRow';
-import MetricSheet from './MetricSheet';
+import Metrics from './Metrics';
 import PointsLost from './PointsLost';
 import RecentWeeks from './RecentWeeks';
 import TierHero from './TierHero';
@@ -23,7 +21,6 @@ const Scorecard = ({name, scoreIds, weekStart}: Props): ReactNode => {
   const {t} = useTranslation('scores');
   const weeks = useDriverScores(scoreIds, weekStart);
   const {fromChosen, picker} = useChosenWeek(weeks);
-  const [openKey, setOpenKey] = useState<string>();
   const recent = fromChosen.slice(0, WEEKS_IN_A_TREND);
   const [week, weekBefore] = recent;
 
@@ -41,31 +38,13 @@ const Scorecard = ({name, scoreIds, weekStart}: Props): ReactNode => {
       </Loaded>
     );
   }
-  const openGoal = week.goals.find(goal => goal.key === openKey);
   return (
     <>
       <Chips {...picker} />
       <TierHero name={name} week={week} weekBefore={weekBefore} />
       <PointsLost row={week.row} />
       <RecentWeeks weeks={recent} />
-      {week.goals.length > 0 && (
-        <Section title={t('metrics')}>
-          <Group>
-            {week.goals.map(goal => (
-              <MetricRow
-                key={goal.key}
-                goal={goal}
-                result={resultIn(week.row, goal.key)}
-                before={resultIn(weekBefore?.row, goal.key)}
-                onPress={() => setOpenKey(goal.key)}
-              />
-            ))}
-          </Group>
-        </Section>
-      )}
-      {openGoal && (
-        <MetricSheet goal={openGoal} weeks={recent} onClose={() => setOpenKey(undefined)} />
-      )}
+      {week.goals.length > 0 && <Metrics week={week} recent={recent} />}
     </>
   );
 };
