@@ -1,4 +1,5 @@
 import {say} from '../../dev/sample/chatting';
+import {deactivatePerson} from '../../domain/access/callables';
 import {dispatchChannelIdOf} from '../../domain/chat/channels';
 import {messages} from '../../domain/chat/messages';
 import {fillThread} from '../support/longThread';
@@ -47,6 +48,11 @@ test('check 7: the sender sees a read tick when the recipient opens a direct thr
   await recipient.button('Mute').click();
   await recipient.button('Back').click();
   await expect(recipient.button('Rita Ruiz. Muted. Can you take my Saturday?')).toBeVisible();
+
+  await sender.button('Close').click();
+  await team.company.call(team.owner, deactivatePerson, {memberId: team.colleague.id});
+  await expect(sender.text('Carl Chen is no longer with the company.')).toBeVisible();
+  await expect(sender.getByRole('textbox', {name: 'Message'})).toBeHidden();
 });
 
 test('messages written offline survive a restart and go once, in order @comms', async ({

@@ -1,4 +1,5 @@
 import {routes} from '../../domain/dispatch/routes';
+import {vehicles} from '../../domain/fleet/vehicles';
 import {expect, test} from './support/fixtures';
 
 test('check 1: a driver with a route today sees it on opening the app', async ({
@@ -17,6 +18,37 @@ test('check 1: a driver with a route today sees it on opening the app', async ({
   }
   await team.company.change(change => change.update(routes, route.id, {packageCount: 301}));
   await expect(phone.getByRole('group', {name: 'Packages: 301'})).toBeVisible();
+});
+
+test('a reopened app hears that its van is grounded, and that its route is taken', async ({
+  team,
+  openPhone,
+}) => {
+  const van = await team.addVan('V-7');
+  const route = await team.addRoute('CX12', {
+    memberId: team.driver.id,
+    vehicleId: van.id,
+    seenById: team.driver.id,
+  });
+  const phone = await openPhone(team.driver);
+  // By the third opening, both rest on the pulse with no listener of their own.
+  async function reopenTwice() {
+    for (let opening = 0; opening < 2; opening += 1) {
+      await expect(phone.text('V-7').first()).toBeVisible();
+      await Promise.all([phone.waitForResponse(/:runQuery/), phone.reload()]);
+      await phone.waitForTimeout(1000);
+    }
+  }
+
+  await reopenTwice();
+  await team.company.change(change => change.update(vehicles, van.id, {status: 'grounded'}));
+  await expect(phone.text('It is out of service')).toBeVisible();
+
+  await reopenTwice();
+  await team.company.change(change =>
+    change.update(routes, route.id, {memberId: team.colleague.id}),
+  );
+  await expect(phone.getByRole('group', {name: 'Route: CX12'})).toBeHidden();
 });
 
 test('a driver with no shift is told so', async ({team, openPhone}) => {

@@ -61,6 +61,15 @@ const ON_BOTH: Record<string, Stop['go']> = {
 };
 
 export const access: Stop[] = [
+  {
+    name: 'launch',
+    as: 'nobody',
+    async go({page, t, sample}) {
+      await page.route(/Listen\/channel/, () => undefined);
+      await signIn(page, sample.driver, t);
+      await page.getByRole('heading', {name: 'Vanward', exact: true}).waitFor();
+    },
+  },
   ...Object.entries(ON_BOTH).flatMap(([name, go]): Stop[] => [
     {name, go, as: 'nobody'},
     {name, go, as: 'nobody', path: '/'},
