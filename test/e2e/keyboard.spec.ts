@@ -32,6 +32,9 @@ test('a route is added and staffed in the panel by keyboard alone @a11y', async 
 
   await tabTo(panel.getByRole('row', {name: 'CX7'}).getByRole('combobox').first());
   await keyboard.type('ruíz');
+  await expect(panel.getByRole('option', {name: 'Rita Ruiz'})).toHaveAttribute(
+    'data-combobox-selected',
+  );
   await keyboard.press('Enter');
   await expect(panel.text('Rita Ruiz is on CX7')).toBeVisible();
 });
