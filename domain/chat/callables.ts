@@ -3,7 +3,7 @@ import {defineCallable} from '../core/callable';
 import {id, requiredText} from '../core/fields';
 import {errorKey} from '../core/refusal';
 
-const MAX_OTHERS_IN_GROUP = 249;
+export const MAX_OTHERS_IN_GROUP = 249;
 
 export const saveGroup = defineCallable({
   name: 'saveGroup',
